@@ -1,0 +1,13 @@
+/** Text limits, in code points. */
+export const TEXT_LIMITS = { title: 200, notes: 5000, delegatedTo: 80 };
+
+export const MAX_PASTED_TASKS = 1000;
+
+/** A zone is renumbered 1..n once two neighbours would be closer than this. */
+export const MIN_INDEX_GAP = 0.001;
+
+export const DUE_SOON_HOURS = 48;
+export const TOMBSTONE_DAYS = 30;
+
+export const TOAST_MS = 5000;
+export const MAX_UNDO_STEPS = 50;

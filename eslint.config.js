@@ -1,0 +1,88 @@
+const { defineConfig } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
+const globals = require('globals');
+
+// Outermost first: a layer may import only from those after it.
+const LAYERS = [
+  ['navigation'],
+  ['screens'],
+  ['components'],
+  ['hooks'],
+  ['store'],
+  ['sync'],
+  ['services', 'theme'],
+  ['rules', 'utils'],
+  ['constants'],
+];
+const APP_CODE = ['App.js', ...LAYERS.flat().map((folder) => `${folder}/**`)];
+
+const wrongWayImports = LAYERS.flatMap((folders, depth) =>
+  folders.map((folder) => ({
+    target: `./${folder}`,
+    from: ['tests', 'bench', ...LAYERS.slice(0, depth).flat()].map((outer) => `./${outer}`),
+  }))
+);
+
+// Node and Chromium have these, so no test would notice that Hermes may not.
+const MISSING_IN_HERMES = [
+  ...['toSorted', 'toSpliced', 'toReversed', 'with', 'fromAsync', 'toBase64', 'fromBase64'].map(
+    (property) => ({ property })
+  ),
+  ...['RelativeTimeFormat', 'PluralRules', 'Segmenter', 'ListFormat'].map((property) => ({
+    object: 'Intl',
+    property,
+  })),
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Promise', property: 'withResolvers' },
+];
+const ITERATOR_HELPER =
+  'CallExpression[callee.property.name=/^(map|filter|some|every|find|forEach|reduce|toArray)$/]' +
+  '[callee.object.callee.property.name=/^(keys|values|entries)$/][callee.object.arguments.length=0]';
+const NOT_ON_PHONES = [
+  'window',
+  'document',
+  'navigator',
+  'localStorage',
+  'location',
+  'history',
+  'crypto',
+  'Buffer',
+];
+
+module.exports = defineConfig([
+  expoConfig,
+  { ignores: ['dist/', '.output/', '.expo/', 'android/', 'ios/'] },
+  {
+    files: APP_CODE,
+    rules: {
+      'no-console': 'error',
+      'import/no-restricted-paths': ['error', { zones: wrongWayImports }],
+    },
+  },
+  {
+    files: APP_CODE,
+    ignores: ['**/*.web.js'],
+    rules: {
+      'no-restricted-globals': ['error', ...NOT_ON_PHONES],
+      'no-restricted-properties': ['error', ...MISSING_IN_HERMES],
+      'no-restricted-syntax': [
+        'error',
+        { selector: ITERATOR_HELPER, message: 'Hermes may lack iterator helpers.' },
+      ],
+    },
+  },
+  {
+    files: ['rules/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: ['react*', 'expo*', '@expo/*', '@react-*', '**/utils/*'] },
+      ],
+    },
+  },
+  {
+    files: ['tests/**', 'bench/**', 'scripts/**', 'plugins/**', '*.config.js'],
+    languageOptions: { globals: { ...globals.node, ...globals.jest } },
+  },
+]);

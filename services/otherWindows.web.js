@@ -1,0 +1,24 @@
+// Browser tabs share one store. Each write leaves a new mark, which tells the others to reread.
+const MARK_KEY = 'quadtasks-last-write';
+
+let seenMark;
+
+/** Whether another tab has written since the last call or this tab's last write. */
+export function takeOutsideChange() {
+  const mark = localStorage.getItem(MARK_KEY);
+  const changed = seenMark !== undefined && mark !== seenMark;
+  seenMark = mark;
+  return changed;
+}
+
+export function markChange() {
+  const mark = crypto.randomUUID();
+  localStorage.setItem(MARK_KEY, mark);
+  seenMark = mark;
+}
+
+export function onOutsideChange(listener) {
+  const onStorage = (event) => event.key === MARK_KEY && listener();
+  window.addEventListener('storage', onStorage);
+  return () => window.removeEventListener('storage', onStorage);
+}

@@ -1,0 +1,37 @@
+import { create } from 'zustand';
+
+/**
+ * How the matrix is being looked at: the enlarged zone, the search text, the selected ids (each
+ * null when off), and the latest request to scroll a card into view.
+ */
+export const useBoardView = create(() => ({
+  enlarged: null,
+  query: null,
+  selection: null,
+  reveal: null,
+}));
+
+export const enlargeZone = (enlarged) => useBoardView.setState({ enlarged, selection: null });
+
+export const setQuery = (query) => useBoardView.setState({ query });
+
+export const selectCards = (ids) => useBoardView.setState({ selection: ids && new Set(ids) });
+
+export function toggleSelected(id) {
+  const selection = new Set(useBoardView.getState().selection);
+  if (!selection.delete(id)) selection.add(id);
+  useBoardView.setState({ selection });
+}
+
+export const revealCard = (id) => useBoardView.setState({ reveal: { id } });
+
+/** Leaves whatever view would hide a task that was just added to `zone`. */
+export function revealNewCard(id, zone) {
+  const { enlarged } = useBoardView.getState();
+  useBoardView.setState({
+    enlarged: enlarged && zone,
+    query: null,
+    selection: null,
+    reveal: { id },
+  });
+}

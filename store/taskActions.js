@@ -1,0 +1,87 @@
+/** What users do to tasks. Each action resolves to whether it was saved. */
+import * as edits from '../rules/edits';
+import { setPlanned } from '../rules/plan';
+import { takeBack } from '../rules/undo';
+import { announce } from '../services/announce';
+import { newTaskId } from '../services/ids';
+import { t } from '../utils/i18n';
+import { revealCard, revealNewCard } from './boardView';
+import { changeTasks, useTaskTable } from './tasks';
+import { notify } from './toasts';
+
+/** Applies `rule` to the tasks with `ids` and offers Undo under the locale key `message`. */
+async function changeWithUndo(ids, rule, message, wording) {
+  const old = useTaskTable.getState();
+  const saving = changeTasks(rule);
+  const { tasks } = useTaskTable.getState();
+  if (tasks === old.tasks) return saving;
+
+  const changes = ids
+    .map((id) => ({ before: old.tasks.get(id), after: tasks.get(id) }))
+    .filter(({ before, after }) => before && !before.deleted && after);
+  const subject = { count: changes.length, title: changes[0].before.title };
+  const withdraw = notify(t(message, { ...subject, ...wording?.() }), () => {
+    changeTasks((state) => takeBack(state, { oldBoard: old.board, changes }));
+    revealCard(changes[0].before.id);
+    announce(t('done.undone', subject));
+  });
+  const saved = await saving;
+  if (!saved) withdraw();
+  return saved;
+}
+
+/** `drafts` hold a title and any other Task fields. */
+export function addTasks(drafts, zone) {
+  const identified = drafts.map((draft) => ({ ...draft, id: newTaskId() }));
+  const saving = changeTasks((state) => edits.add(state, identified, zone));
+  revealNewCard(identified[0].id, zone);
+  const subject = { count: drafts.length, title: drafts[0].title };
+  announce(t('done.added', { ...subject, zone: t(`zones.${zone}.name`) }));
+  return saving;
+}
+
+/** `fields` may be a function of the state, for values that depend on the other tasks. */
+export const editTask = (id, fields) =>
+  changeTasks((state) =>
+    edits.edit(state, id, typeof fields === 'function' ? fields(state) : fields)
+  );
+
+/** `place` is one of those in rules/ordering; the top by default. */
+export function moveTasks(ids, zone, place) {
+  const rule = (state) => edits.move(state, ids, zone, place);
+  const reorders = ids.length === 1 && useTaskTable.getState().tasks.get(ids[0])?.quadrant === zone;
+  return changeWithUndo(ids, rule, reorders ? 'done.reordered' : 'done.moved', () => ({
+    zone: t(`zones.${zone}.name`),
+    position: useTaskTable.getState().board[zone].findIndex((task) => task.id === ids[0]) + 1,
+  }));
+}
+
+export const completeTasks = (ids) =>
+  changeWithUndo(ids, (state) => edits.complete(state, ids), 'done.completed');
+
+export const archiveTasks = (ids) =>
+  changeWithUndo(ids, (state) => edits.complete(state, ids, { archived: true }), 'done.archived');
+
+export const restoreTasks = (ids) =>
+  changeWithUndo(ids, (state) => edits.reopen(state, ids), 'done.restored');
+
+export const removeTasks = (ids) =>
+  changeWithUndo(ids, (state) => edits.remove(state, ids), 'done.deleted');
+
+export const planTasks = (ids, planned) =>
+  changeWithUndo(
+    ids,
+    (state) => setPlanned(state, ids, planned),
+    planned ? 'done.planned' : 'done.unplanned'
+  );
+
+export async function duplicateTask(id) {
+  const copyId = newTaskId();
+  const saved = await changeTasks((state) => edits.duplicate(state, id, copyId));
+  if (saved) {
+    const { title, quadrant } = useTaskTable.getState().tasks.get(copyId);
+    revealNewCard(copyId, quadrant);
+    notify(t('done.duplicated', { title }));
+  }
+  return saved;
+}
