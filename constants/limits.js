@@ -11,3 +11,8 @@ export const TOMBSTONE_DAYS = 30;
 
 export const TOAST_MS = 5000;
 export const MAX_UNDO_STEPS = 50;
+
+/** iOS keeps 64 pending notifications; this leaves room for the daily prompt. */
+export const MAX_SCHEDULED_REMINDERS = 60;
+
+export const MAX_BACKUP_MB = 200;

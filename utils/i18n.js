@@ -25,3 +25,5 @@ export function t(key, values) {
     ? template.replace(PLACEHOLDER, (_, name) => isolate(String(values[name])))
     : template;
 }
+
+export const zoneName = (zone) => t(`zones.${zone}.name`);

@@ -1,0 +1,4 @@
+/** Phones ask with their own alert. */
+export default function ConfirmDialog() {
+  return null;
+}

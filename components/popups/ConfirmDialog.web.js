@@ -1,0 +1,54 @@
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+
+import Button from '../ui/Button';
+import Text from '../ui/Text';
+
+import { useBack } from '../../hooks/useBack';
+import { useQuestion } from '../../services/confirm.web';
+import { useLook } from '../../theme/look';
+import { RADIUS } from '../../theme/tokens';
+import { t } from '../../utils/i18n';
+
+export default function ConfirmDialog() {
+  const { colors } = useLook();
+  const question = useQuestion((state) => state.question);
+  useBack(question !== null, () => question.answer(false));
+  if (!question) return null;
+
+  const { title, message, action, cancel = t('common.cancel'), destructive, answer } = question;
+  return (
+    <Modal transparent aria-label={title}>
+      <ScrollView style={{ backgroundColor: colors.scrim }} contentContainerStyle={styles.stage}>
+        <View style={[styles.dialog, { backgroundColor: colors.card }]}>
+          <Text role="heading" variant="title">
+            {title}
+          </Text>
+          <Text color="secondary">{message}</Text>
+          <View style={styles.buttons}>
+            <Button
+              kind="outlined"
+              color="text"
+              title={cancel}
+              style={styles.button}
+              onPress={() => answer(false)}
+            />
+            <Button
+              testID="confirm"
+              color={destructive ? 'danger' : 'accent'}
+              title={action}
+              style={styles.button}
+              onPress={() => answer(true)}
+            />
+          </View>
+        </View>
+      </ScrollView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: 20 },
+  dialog: { width: '100%', maxWidth: 400, gap: 8, padding: 20, borderRadius: RADIUS.panel },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 12, marginTop: 12 },
+  button: { flexGrow: 1 },
+});

@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import IconButton from '../ui/IconButton';
+import Text from '../ui/Text';
+
+import { t } from '../../utils/i18n';
+
+export default function SheetHeader({ title }) {
+  const navigation = useNavigation();
+  return (
+    <View style={styles.header}>
+      <Text role="heading" variant="section" numberOfLines={2} style={styles.title}>
+        {title}
+      </Text>
+      <IconButton
+        icon="x"
+        color="secondary"
+        label={t('common.close')}
+        onPress={() => navigation.goBack()}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', paddingStart: 20, paddingEnd: 10 },
+  title: { flex: 1 },
+});

@@ -1,0 +1,4 @@
+/** Here the app's toasts already lie above a sheet. */
+export default function SheetToasts() {
+  return null;
+}

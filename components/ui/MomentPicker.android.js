@@ -1,0 +1,30 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent } from 'react';
+
+import Chip from './Chip';
+
+import { dateText, uses24Hours } from '../../services/dateText';
+
+/** A chip that opens Android's dialog; at once, if `opensItself`. */
+export default function MomentPicker({ mode, label, value, onChange, opensItself, testID }) {
+  const text = dateText(value, mode === 'date' ? 'full' : 'time');
+  const open = () =>
+    DateTimePickerAndroid.open({
+      mode,
+      value,
+      is24Hour: uses24Hours() ?? undefined,
+      onValueChange: (_, moment) => onChange(moment),
+    });
+  const openOnce = useEffectEvent(() => opensItself && open());
+  useEffect(() => void openOnce(), []);
+
+  return (
+    <Chip
+      testID={testID}
+      icon={mode === 'date' ? 'calendar' : 'clock'}
+      title={text}
+      label={`${label}, ${text}`}
+      onPress={open}
+    />
+  );
+}

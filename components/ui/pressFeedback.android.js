@@ -1,0 +1,7 @@
+// Clipping keeps the ripple inside rounded corners.
+const CLIPPED = { overflow: 'hidden' };
+
+export const pressFeedback = (style, colors) => ({
+  style: [style, CLIPPED],
+  android_ripple: { color: colors.ripple, foreground: true },
+});

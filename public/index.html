@@ -1,0 +1,53 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content" />
+    <title>%WEB_TITLE%</title>
+    <style>
+      html {
+        color-scheme: light dark;
+        background: light-dark(#ffffff, #1a1a1a);
+      }
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+        overscroll-behavior: none;
+      }
+      #root {
+        display: flex;
+      }
+      textarea {
+        field-sizing: content;
+      }
+      /* Lists clip whatever lies outside a card, so the focus ring goes inside. */
+      :focus-visible {
+        outline: 2px solid light-dark(#366cd9, #60a5fa);
+        outline-offset: -2px;
+      }
+      #announcer {
+        position: absolute;
+        top: 0;
+        width: 1px;
+        height: 1px;
+        overflow: hidden;
+        clip-path: inset(50%);
+      }
+    </style>
+    <script>
+      const chosenTheme = localStorage.getItem('quadtasks-theme');
+      if (chosenTheme !== 'system') document.documentElement.style.colorScheme = chosenTheme;
+    </script>
+  </head>
+  <body>
+    <noscript>This app needs JavaScript.</noscript>
+    <div id="root"></div>
+    <div id="announcer" aria-live="polite"></div>
+  </body>
+</html>

@@ -1,0 +1,32 @@
+import { getCalendars, getLocales } from 'expo-localization';
+
+const STYLES = {
+  time: { hour: 'numeric', minute: '2-digit' },
+  day: { day: 'numeric', month: 'short' },
+  dayWithYear: { day: 'numeric', month: 'short', year: 'numeric' },
+  weekday: { weekday: 'short', day: 'numeric', month: 'short' },
+  full: { weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' },
+  moment: { day: 'numeric', month: 'short', hour: 'numeric', minute: '2-digit' },
+};
+
+let formats = {};
+
+/** Formats hold on to the locale and time zone, which can change while the app is away. */
+export function forgetDateFormats() {
+  formats = {};
+}
+
+/** True, false, or null when the locale decides. */
+export const uses24Hours = () => getCalendars()[0].uses24hourClock;
+
+function createFormat(style) {
+  const clock24 = 'hour' in STYLES[style] ? uses24Hours() : null;
+  const hours = clock24 === null ? {} : { hourCycle: clock24 ? 'h23' : 'h12' };
+  return new Intl.DateTimeFormat(getLocales()[0].languageTag, { ...STYLES[style], ...hours });
+}
+
+/** A Date or timestamp in the device's locale, in one of the styles above. */
+export function dateText(moment, style) {
+  formats[style] ??= createFormat(style);
+  return formats[style].format(moment);
+}

@@ -1,0 +1,79 @@
+/** The Notifier on the browser's notifications. Its timers run only while the page is open. */
+import { dayAfter, dayOf, momentOn } from '../rules/days';
+import { t } from '../utils/i18n';
+
+const DAILY_ID = 'daily-plan';
+// Timers stand still while a computer sleeps, so the time is looked at afresh this often.
+const LONGEST_WAIT_MS = 30_000;
+const STATUSES = { granted: 'granted', default: 'undetermined' };
+
+export const REMINDERS_NEED_OPEN_PAGE = true;
+
+const waiting = new Map();
+const listeners = new Set();
+
+const status = () => STATUSES[window.Notification?.permission] ?? 'denied';
+
+function cancel(notificationId) {
+  clearTimeout(waiting.get(notificationId)?.timer);
+  waiting.delete(notificationId);
+}
+
+function show({ notificationId, taskId, title, body }) {
+  const notification = new Notification(title, { body, tag: notificationId });
+  notification.onclick = () => {
+    window.focus();
+    listeners.forEach((listener) => listener(taskId));
+  };
+}
+
+function place(entry) {
+  if (status() !== 'granted') return 'denied';
+  cancel(entry.notificationId);
+  const remaining = () => Date.parse(entry.fireAt) - Date.now();
+  const wake = () => {
+    if (remaining() > 0) return place(entry);
+    waiting.delete(entry.notificationId);
+    entry.repeat?.();
+    show(entry);
+  };
+  const timer = setTimeout(wake, Math.min(remaining(), LONGEST_WAIT_MS));
+  waiting.set(entry.notificationId, { ...entry, timer });
+  return entry.notificationId;
+}
+
+function placeDaily(time) {
+  const today = dayOf(Date.now());
+  const day = momentOn(today, time) > Date.now() ? today : dayAfter(today);
+  return place({
+    notificationId: DAILY_ID,
+    fireAt: momentOn(day, time).toISOString(),
+    title: t('reminders.dailyTitle'),
+    body: t('reminders.dailyBody'),
+    repeat: () => placeDaily(time),
+  });
+}
+
+export const notifier = {
+  permissionStatus: async () => status(),
+
+  async requestPermission() {
+    await window.Notification?.requestPermission();
+    return status();
+  },
+
+  // A page cannot open the browser's settings.
+  openSettings: null,
+
+  schedule: async (taskId, fireAt, title) =>
+    place({ notificationId: `task-${taskId}`, taskId, fireAt, title, body: t('reminders.body') }),
+  scheduleDaily: async (time) => placeDaily(time),
+  cancel: async (notificationId) => cancel(notificationId),
+  pending: async () => [...waiting.values()],
+  dismissDelivered: async () => {},
+
+  onOpen(listener) {
+    listeners.add(listener);
+    return () => listeners.delete(listener);
+  },
+};

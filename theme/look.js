@@ -1,0 +1,48 @@
+import { createContext, useContext, useMemo } from 'react';
+import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+
+import { isRightToLeft, usePrefersStillness, useTextScale } from '../services/display';
+import { PALETTES, zonePalette } from './palettes';
+import { MOTION_MS, TYPE } from './tokens';
+
+const TABLET_WIDTH = 700;
+const SHORT_HEIGHT = 480;
+
+const LookContext = createContext(null);
+
+/** Colours, zone colours, text styles and the window's size class. */
+export const useLook = () => useContext(LookContext);
+
+function textStyles(textScale) {
+  const styles = Object.entries(TYPE).map(([name, { size, line, maxScale = 3, ...font }]) => {
+    const scale = Math.min(textScale, maxScale);
+    return [name, { ...font, fontSize: size * scale, lineHeight: Math.round(line * scale) }];
+  });
+  return StyleSheet.create(Object.fromEntries(styles));
+}
+
+export function LookProvider({ theme, zoneColors, children }) {
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = theme === 'system' ? systemScheme : theme;
+  const { width, height } = useWindowDimensions();
+  const isShort = height < SHORT_HEIGHT && width > height;
+  const isTablet = width >= TABLET_WIDTH && !isShort;
+  const textScale = useTextScale();
+  const still = usePrefersStillness();
+
+  const look = useMemo(
+    () => ({
+      scheme,
+      colors: PALETTES[scheme],
+      zones: zonePalette(scheme, zoneColors),
+      type: textStyles(textScale),
+      textScale,
+      motionMs: still ? 0 : MOTION_MS,
+      isRtl: isRightToLeft(),
+      isShort,
+      isTablet,
+    }),
+    [scheme, zoneColors, textScale, still, isShort, isTablet]
+  );
+  return <LookContext value={look}>{children}</LookContext>;
+}

@@ -1,0 +1,20 @@
+import { MAX_PASTED_TASKS, TEXT_LIMITS } from '../constants/limits';
+import { t } from './i18n';
+
+const QUOTED_LENGTH = 30;
+
+/** The inline error for a field's fault, if it has one. */
+export const faultText = (field, fault) =>
+  fault ? t(`faults.${field}.${fault}`, { limit: TEXT_LIMITS[field]?.toLocaleString('en') }) : null;
+
+/** The same for the fault that `readTitles` gives. */
+export function titlesFaultText(fault) {
+  if (fault?.reason === 'tooManyLines') {
+    return t('faults.tooManyLines', { limit: MAX_PASTED_TASKS.toLocaleString('en') });
+  }
+  if (fault?.reason === 'lineTooLong') {
+    const start = [...fault.text.slice(0, 2 * QUOTED_LENGTH)].slice(0, QUOTED_LENGTH).join('');
+    return t('faults.lineTooLong', { line: fault.line, start, limit: TEXT_LIMITS.title });
+  }
+  return faultText('title', fault?.reason);
+}

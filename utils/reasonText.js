@@ -1,0 +1,31 @@
+import { PLAN_CAP, PLAN_DAYS_AHEAD, STALE_DAYS } from '../rules/assistant';
+import { t } from './i18n';
+
+function traitReason(trait, signals) {
+  const causes = signals
+    .filter((signal) => signal.trait === trait)
+    .map((signal) => t(`assistant.causes.${signal.cause}`, signal));
+  return causes.length > 0
+    ? t(`assistant.${trait}`, { causes: causes.join(', ') })
+    : t(`assistant.not.${trait}`);
+}
+
+const REASONS = {
+  quadrant: ({ quadrant, signals }) =>
+    quadrant
+      ? `${traitReason('urgent', signals)} ${traitReason('important', signals)}`
+      : t('assistant.cannotTell'),
+  plan({ taskIds, leftOut }) {
+    const reason = t(taskIds.length > 0 ? 'assistant.plan' : 'assistant.noPlan', {
+      days: PLAN_DAYS_AHEAD,
+    });
+    return leftOut > 0
+      ? `${reason} ${t('assistant.leftOut', { count: leftOut, cap: PLAN_CAP })}`
+      : reason;
+  },
+  drop: ({ taskIds }) =>
+    t(taskIds.length > 0 ? 'assistant.drop' : 'assistant.noDrop', { days: STALE_DAYS }),
+};
+
+/** Why the assistant made a suggestion, naming what matched. */
+export const reasonText = (suggestion) => REASONS[suggestion.kind](suggestion);
