@@ -8,6 +8,7 @@ import {
   stampsOf,
   withStamps,
 } from './stamps';
+import { sharedRow } from './taskRow';
 import { isPurged } from './tombstones';
 
 function mergeWithPurged(row, purged) {
@@ -60,3 +61,14 @@ export function mergeRows(mine, theirs, deviceId) {
   for (const name in myStamps) stamps[name] = laterStamp(myStamps[name], theirStamps[name]);
   return withStamps(row, stamps);
 }
+
+const sameShared = (a, b) => JSON.stringify(sharedRow(a)) === JSON.stringify(sharedRow(b));
+
+/** The rows that change here when `rows` arrive from another device. */
+export const receiveRows = ({ tasks, deviceId }, rows) =>
+  rows.flatMap((theirs) => {
+    const mine = tasks.get(theirs.id);
+    if (!mine) return theirs;
+    const merged = mergeRows(mine, theirs, deviceId);
+    return sameShared(merged, mine) ? [] : merged;
+  });

@@ -1,5 +1,8 @@
-import { dayOf } from './days';
+import { dayOf, lastMomentOn, momentOn } from './days';
+import { dueState } from './due';
+import { byIndex, indexesFor, insertAt } from './ordering';
 import { revise } from './stamps';
+import { ZONES, mapZones } from './zones';
 
 /** Rollover changes no row: a plan from a past day simply stops counting. */
 export const isPlannedOn = (task, day) => !task.deleted && task.inToday && task.todayDate === day;
@@ -35,4 +38,46 @@ export function setPlanned(state, ids, planned) {
     .map((task, at) =>
       revise(task, planned ? { ...fields, planOrder: fields.planOrder + at } : fields, state)
     );
+}
+
+const byPlanOrder = byIndex('planOrder');
+
+/** A day's plan, finished tasks included, as each zone's tasks in order. */
+export function planOn(tasks, day) {
+  const planned = [...tasks.values()].filter((task) => isPlannedOn(task, day)).sort(byPlanOrder);
+  return mapZones((zone) => planned.filter((task) => task.quadrant === zone));
+}
+
+/** Moves a task to `place` within its zone's part of today's plan. */
+export function reorderPlan(state, id, place) {
+  const task = state.tasks.get(id);
+  const today = dayOf(state.now);
+  if (!task || !isPlannedOn(task, today)) return [];
+  const group = insertAt(planOn(state.tasks, today)[task.quadrant], [task], place);
+  return [...indexesFor(group, new Set([id]), { field: 'planOrder' })].map(([movedId, planOrder]) =>
+    revise(state.tasks.get(movedId), { planOrder }, state)
+  );
+}
+
+/** Unfinished tasks from past plans, leaving out the plans from before the last dismissal. */
+export const leftovers = (board, today, dismissedOn) =>
+  ZONES.flatMap((zone) =>
+    board[zone].filter(
+      (task) => task.inToday && task.todayDate < today && task.todayDate >= dismissedOn
+    )
+  ).sort(byPlanOrder);
+
+/** The open tasks for "Plan my day": the pre-ticked ones, then the overdue, then the rest. */
+export function planChoices(board, clock) {
+  const [ticked, overdue, rest] = [[], [], []];
+  const dayStart = momentOn(clock.today).toISOString();
+  const dayEnd = lastMomentOn(clock.today).toISOString();
+  const isDueToday = ({ dueDate, dueAt }) =>
+    dueDate ? dueDate === clock.today : dueAt >= dayStart && dueAt <= dayEnd;
+  for (const task of ZONES.flatMap((zone) => board[zone])) {
+    if (task.quadrant === 'do' || isDueToday(task) || isPlannedOn(task, clock.today))
+      ticked.push(task);
+    else (dueState(task, clock) === 'overdue' ? overdue : rest).push(task);
+  }
+  return { tasks: ticked.concat(overdue, rest), tickedIds: ticked.map((task) => task.id) };
 }

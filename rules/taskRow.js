@@ -1,4 +1,11 @@
-import { GROUP_NAMES, TEXT_ORIGINS, deviceOfStamp, timeOfStamp } from './stamps';
+import {
+  GROUP_NAMES,
+  TEXT_ORIGINS,
+  deviceOfStamp,
+  stampsOf,
+  timeOfStamp,
+  withStamps,
+} from './stamps';
 import { textFault } from './text';
 import { isPurged } from './tombstones';
 import { ZONES } from './zones';
@@ -92,9 +99,12 @@ export function readTaskRow(raw) {
       row[field] = new Date(row[field]).toJSON() ?? row[field];
     }
   }
+  const fault = faultyField(row);
+  if (fault) return { fault };
+
+  const stored = row.stamps ? withStamps(row, stampsOf(row)) : row;
   // A stamp at the end of the calendar would leave no room for the next edit's.
-  const fault = faultyField(row) ?? (row.updatedAt >= '9999' ? 'updatedAt' : undefined);
-  return fault ? { fault } : { row };
+  return stored.updatedAt >= '9999' ? { fault: 'updatedAt' } : { row: stored };
 }
 
 export function newTask(fields, { now, deviceId }) {

@@ -2,13 +2,15 @@ import { create } from 'zustand';
 
 /**
  * How the matrix is being looked at: the enlarged zone, the search text, the selected ids (each
- * null when off), and the latest request to scroll a card into view.
+ * null when off), the latest request to scroll a card into view, and the card that should take
+ * keyboard focus.
  */
 export const useBoardView = create(() => ({
   enlarged: null,
   query: null,
   selection: null,
   reveal: null,
+  focusId: null,
 }));
 
 export const enlargeZone = (enlarged) => useBoardView.setState({ enlarged, selection: null });
@@ -24,6 +26,10 @@ export function toggleSelected(id) {
 }
 
 export const revealCard = (id) => useBoardView.setState({ reveal: { id } });
+
+export const focusCard = (id) => useBoardView.setState({ focusId: id, reveal: { id } });
+
+export const forgetFocusRequest = () => useBoardView.setState({ focusId: null });
 
 /** Leaves whatever view would hide a task that was just added to `zone`. */
 export function revealNewCard(id, zone) {

@@ -4,8 +4,11 @@ import { purgeOldTombstones } from '../rules/tombstones';
 import { onForegroundChange } from '../services/foreground';
 import { NewerFormatError, listSetAside } from '../services/storage';
 import { runClock } from './clock';
+import './peers';
 import './preferences';
+import { keepReminders } from './reminderKeeper';
 import { followOtherWindows, loadTables } from './saving';
+import { resumeSync } from './syncStarter';
 import { changeTasks, useTaskTable } from './tasks';
 
 /**
@@ -33,6 +36,8 @@ export function runUpkeep() {
   const stops = [
     runClock(),
     followOtherWindows(),
+    keepReminders(),
+    resumeSync(),
     onForegroundChange((inFront) => inFront && tidyUp()),
   ];
   return () => stops.forEach((stop) => stop());

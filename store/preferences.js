@@ -13,10 +13,12 @@ export const { useRecord: usePreferences, save: savePreferences } = createSavedR
     planPromptTime: '08:00',
     defaultReminderMinutes: 30,
     zoneColors: DEFAULT_ZONE_COLORS,
-    // When each zone's colour was chosen (ISO time), so that sync can keep the newer choice.
+    // When each zone's colour was chosen (in milliseconds), so that sync can keep the newer choice.
     zoneColorsChosenAt: {},
     autoArchiveDays: 0,
-    introDismissed: false,
+    syncZoneColors: false,
+    carryOverDismissedOn: '',
+    exactAlarmsOffered: false,
     unreadableSeen: 0,
   }),
   {
@@ -27,3 +29,13 @@ export const { useRecord: usePreferences, save: savePreferences } = createSavedR
     autoArchiveDays: isCount,
   }
 );
+
+export function chooseZoneColor(zone, hex) {
+  const { zoneColors, zoneColorsChosenAt } = usePreferences.getState();
+  // Later than the choice it replaces, even if that came from a device whose clock is ahead.
+  const chosenAt = Math.max(Date.now(), (zoneColorsChosenAt[zone] ?? 0) + 1);
+  return savePreferences({
+    zoneColors: { ...zoneColors, [zone]: hex },
+    zoneColorsChosenAt: { ...zoneColorsChosenAt, [zone]: chosenAt },
+  });
+}

@@ -6,7 +6,7 @@ import { registerLoader, saveInTurn } from './saving';
 /**
  * A small table kept whole under one key. `checks` maps a field to a test of its stored value.
  * `save(fields)` shows the change at once, takes it back if the write fails, and resolves to
- * whether it was saved. Call `load` in turn only for a record created after start-up.
+ * whether it was saved.
  */
 export function createSavedRecord(key, makeDefaults, checks = {}) {
   let saved = makeDefaults();
@@ -49,5 +49,5 @@ export function createSavedRecord(key, makeDefaults, checks = {}) {
   }
 
   registerLoader(load);
-  return { useRecord, save, load };
+  return { useRecord, save };
 }

@@ -1,10 +1,10 @@
 /** What users do to tasks. Each action resolves to whether it was saved. */
 import * as edits from '../rules/edits';
-import { setPlanned } from '../rules/plan';
+import { reorderPlan, setPlanned } from '../rules/plan';
 import { takeBack } from '../rules/undo';
 import { announce } from '../services/announce';
-import { newTaskId } from '../services/ids';
-import { t } from '../utils/i18n';
+import { newTaskId } from '../services/random';
+import { t, zoneName } from '../utils/i18n';
 import { revealCard, revealNewCard } from './boardView';
 import { changeTasks, useTaskTable } from './tasks';
 import { notify } from './toasts';
@@ -18,7 +18,9 @@ async function changeWithUndo(ids, rule, message, wording) {
 
   const changes = ids
     .map((id) => ({ before: old.tasks.get(id), after: tasks.get(id) }))
-    .filter(({ before, after }) => before && !before.deleted && after);
+    .filter(({ before, after }) => before !== after);
+  // Renumbering can move a card while leaving its own row as it was.
+  if (changes.length === 0) changes.push({ before: tasks.get(ids[0]), after: tasks.get(ids[0]) });
   const subject = { count: changes.length, title: changes[0].before.title };
   const withdraw = notify(t(message, { ...subject, ...wording?.() }), () => {
     changeTasks((state) => takeBack(state, { oldBoard: old.board, changes }));
@@ -36,7 +38,7 @@ export function addTasks(drafts, zone) {
   const saving = changeTasks((state) => edits.add(state, identified, zone));
   revealNewCard(identified[0].id, zone);
   const subject = { count: drafts.length, title: drafts[0].title };
-  announce(t('done.added', { ...subject, zone: t(`zones.${zone}.name`) }));
+  announce(t('done.added', { ...subject, zone: zoneName(zone) }));
   return saving;
 }
 
@@ -51,7 +53,7 @@ export function moveTasks(ids, zone, place) {
   const rule = (state) => edits.move(state, ids, zone, place);
   const reorders = ids.length === 1 && useTaskTable.getState().tasks.get(ids[0])?.quadrant === zone;
   return changeWithUndo(ids, rule, reorders ? 'done.reordered' : 'done.moved', () => ({
-    zone: t(`zones.${zone}.name`),
+    zone: zoneName(zone),
     position: useTaskTable.getState().board[zone].findIndex((task) => task.id === ids[0]) + 1,
   }));
 }
@@ -74,6 +76,15 @@ export const planTasks = (ids, planned) =>
     (state) => setPlanned(state, ids, planned),
     planned ? 'done.planned' : 'done.unplanned'
   );
+
+/** Makes today's plan hold `ids`, and none of `droppedIds`. */
+export const replan = (ids, droppedIds) =>
+  changeTasks((state) => [
+    ...setPlanned(state, ids, true),
+    ...setPlanned(state, droppedIds, false),
+  ]);
+
+export const moveInPlan = (id, place) => changeTasks((state) => reorderPlan(state, id, place));
 
 export async function duplicateTask(id) {
   const copyId = newTaskId();

@@ -3,8 +3,11 @@ import { create } from 'zustand';
 import { MAX_UNDO_STEPS, TOAST_MS } from '../constants/limits';
 import { announce } from '../services/announce';
 
-/** The last entry is on screen. Earlier ones with an `undo` wait beneath it for their turn. */
-export const useToasts = create(() => ({ entries: [] }));
+/**
+ * The last entry is on screen, unless a drag has set it `aside`. Earlier ones with an `undo` wait
+ * beneath it for their turn.
+ */
+export const useToasts = create(() => ({ entries: [], aside: false }));
 
 let timer;
 

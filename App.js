@@ -1,0 +1,23 @@
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
+
+import Launcher from './components/app/Launcher';
+import RootStack from './navigation/RootStack';
+import { usePreferences } from './store/preferences';
+import { LookProvider } from './theme/look';
+
+export default function App() {
+  const theme = usePreferences((preferences) => preferences.theme);
+  const zoneColors = usePreferences((preferences) => preferences.zoneColors);
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <LookProvider theme={theme} zoneColors={zoneColors}>
+          <Launcher>
+            <RootStack />
+          </Launcher>
+        </LookProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,50 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import IconButton from '../ui/IconButton';
+import Press from '../ui/Press';
+import Text from '../ui/Text';
+
+import { finishedAt } from '../../rules/history';
+import { dateText } from '../../services/dateText';
+import { removeTasks, restoreTasks } from '../../store/taskActions';
+import { useLook } from '../../theme/look';
+import { t, zoneName } from '../../utils/i18n';
+
+function FinishedLine({ task, onOpen }) {
+  const { colors, zones } = useLook();
+  const when = dateText(Date.parse(finishedAt(task)), 'dayWithYear');
+  return (
+    <View testID={`finished-${task.id}`} style={[styles.line, { borderColor: colors.border }]}>
+      <View style={[styles.dot, { backgroundColor: zones[task.quadrant].ink }]} />
+      <Press style={styles.text} onPress={() => onOpen(task)}>
+        <Text testID="title">{task.title}</Text>
+        <Text variant="caption" color="secondary">
+          {`${zoneName(task.quadrant)} · ${when}`}
+        </Text>
+      </Press>
+      <IconButton
+        testID="restore"
+        icon="rotate-ccw"
+        color="accent"
+        label={t('completed.restoreTitled', task)}
+        onPress={() => restoreTasks([task.id])}
+      />
+      <IconButton
+        testID="delete"
+        icon="trash-2"
+        color="secondary"
+        label={t('completed.deleteTitled', task)}
+        onPress={() => removeTasks([task.id])}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', borderBottomWidth: 1 },
+  dot: { width: 10, height: 10, marginEnd: 12, borderRadius: 5 },
+  text: { flex: 1, paddingVertical: 10 },
+});
+
+export default memo(FinishedLine);

@@ -1,0 +1,72 @@
+import { StyleSheet, View } from 'react-native';
+
+import Button from '../ui/Button';
+import IconButton from '../ui/IconButton';
+import SearchField from '../ui/SearchField';
+import Text from '../ui/Text';
+
+import { useBack } from '../../hooks/useBack';
+import { momentOn } from '../../rules/days';
+import { dateText } from '../../services/dateText';
+import { setQuery, useBoardView } from '../../store/boardView';
+import { useClock } from '../../store/clock';
+import { t } from '../../utils/i18n';
+
+const closeSearch = () => setQuery(null);
+
+function Search() {
+  const query = useBoardView((view) => view.query);
+  useBack(true, closeSearch);
+  return (
+    <>
+      <SearchField
+        autoFocus
+        label={t('search.label')}
+        value={query}
+        onChangeText={setQuery}
+        style={styles.fill}
+      />
+      <Button kind="text" testID="close-search" title={t('common.cancel')} onPress={closeSearch} />
+    </>
+  );
+}
+
+function Title() {
+  const today = useClock((clock) => clock.today);
+  return (
+    <>
+      <View style={[styles.fill, styles.title]}>
+        <Text role="heading" variant="display">
+          {t('screens.matrix')}
+        </Text>
+        <Text variant="noteCompact" color="secondary">
+          {dateText(momentOn(today, '12:00'), 'weekday')}
+        </Text>
+      </View>
+      <IconButton
+        filled
+        testID="open-search"
+        icon="search"
+        label={t('search.label')}
+        onPress={() => setQuery('')}
+      />
+    </>
+  );
+}
+
+export default function BoardHeader() {
+  const isSearchOpen = useBoardView((view) => view.query !== null);
+  return <View style={styles.header}>{isSearchOpen ? <Search /> : <Title />}</View>;
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  fill: { flex: 1 },
+  title: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: 10,
+    paddingStart: 6,
+  },
+});

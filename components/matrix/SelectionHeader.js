@@ -1,0 +1,35 @@
+import { StyleSheet, View } from 'react-native';
+
+import Button from '../ui/Button';
+import Text from '../ui/Text';
+
+import { useBack } from '../../hooks/useBack';
+import { useSelection } from '../../hooks/useSelection';
+import { selectCards } from '../../store/boardView';
+import { t } from '../../utils/i18n';
+
+const stopSelecting = () => selectCards(null);
+
+export default function SelectionHeader({ zone }) {
+  const { ids, hasAll, toggleAll } = useSelection(zone);
+  useBack(true, stopSelecting);
+  return (
+    <View style={styles.header}>
+      <Text role="heading" aria-live="polite" variant="title" style={styles.count}>
+        {t('selection.count', { count: ids.length })}
+      </Text>
+      <Button
+        kind="text"
+        testID="select-all"
+        title={t(hasAll ? 'selection.none' : 'selection.all')}
+        onPress={toggleAll}
+      />
+      <Button kind="text" title={t('common.cancel')} onPress={stopSelecting} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  count: { marginEnd: 'auto', paddingStart: 6 },
+});

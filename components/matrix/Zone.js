@@ -1,0 +1,55 @@
+import { memo, useCallback } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import BoardCard from './BoardCard';
+import DropOutline from './DropOutline';
+import EmptyZone from './EmptyZone';
+import ZoneHeader from './ZoneHeader';
+import DragList from '../drag/DragList';
+
+import { useDropArea } from '../../hooks/dragContext';
+import { useFollowingList, useZoneTasks } from '../../hooks/useZone';
+import { useLook } from '../../theme/look';
+import { RADIUS } from '../../theme/tokens';
+import { zoneName } from '../../utils/i18n';
+
+function Zone({ zone, density, enlarged = false, onAdd, onOpen, onMenu }) {
+  const { tint, ink } = useLook().zones[zone];
+  const tasks = useZoneTasks(zone);
+  const areaRef = useDropArea(zone);
+  const listRef = useFollowingList(zone);
+  const renderCard = useCallback(
+    ({ item }) => <BoardCard task={item} density={density} onOpen={onOpen} onMenu={onMenu} />,
+    [density, onOpen, onMenu]
+  );
+
+  return (
+    <View
+      ref={areaRef}
+      testID={`zone-${zone}`}
+      role="group"
+      aria-label={zoneName(zone)}
+      style={[styles.zone, { backgroundColor: tint }]}>
+      <ZoneHeader zone={zone} tasks={tasks} density={density} enlarged={enlarged} onAdd={onAdd} />
+      <View style={[styles.cards, { marginHorizontal: density.zonePadding }]}>
+        <DragList
+          id={zone}
+          listRef={listRef}
+          data={tasks}
+          renderItem={renderCard}
+          ink={ink}
+          rowGap={density.cardGap}
+        />
+        {tasks.length === 0 && <EmptyZone zone={zone} density={density} />}
+      </View>
+      <DropOutline zone={zone} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  zone: { flex: 1, overflow: 'hidden', borderRadius: RADIUS.panel },
+  cards: { flex: 1 },
+});
+
+export default memo(Zone);

@@ -1,0 +1,78 @@
+import { StyleSheet, View } from 'react-native';
+
+import CardText from './CardText';
+import Press from '../ui/Press';
+import Ring from '../ui/Ring';
+
+import { spokenCard } from '../../hooks/useCardDetails';
+import { useLook } from '../../theme/look';
+import { RADIUS, TARGET } from '../../theme/tokens';
+
+/**
+ * The card that every draggable list shares. `body` and `check` hold the props of its two
+ * controls; without them it is only a picture. `children` lie over `endInset` at its end.
+ */
+export default function Card({
+  task,
+  details,
+  density,
+  body,
+  check,
+  selected,
+  endInset = 8,
+  outlined,
+  children,
+}) {
+  const { colors, zones, isTablet } = useLook();
+  const { ink } = zones[task.quadrant];
+  const [Body, Check] = body ? [Press, Press] : [View, View];
+  const isSelectable = selected !== undefined;
+  const checked = isSelectable ? selected : task.status === 'done';
+  const padding = {
+    minHeight: density.cardHeight,
+    paddingVertical: density.cardPadding,
+    paddingStart: density.textStart,
+    paddingEnd: endInset,
+  };
+  return (
+    <View
+      testID={body && `card-${task.id}`}
+      style={[styles.card, { marginBottom: density.cardGap, backgroundColor: colors.card }]}>
+      <Body
+        {...(body && { label: spokenCard(task, details), ...body })}
+        style={[styles.body, padding]}>
+        <CardText task={task} details={details} density={density} inline={isTablet} />
+      </Body>
+      <Check
+        {...(check && { testID: 'check', role: 'checkbox', 'aria-checked': checked, ...check })}
+        style={[styles.check, { paddingStart: (density.textStart - density.ring) / 2 }]}>
+        <Ring size={density.ring} color={ink} checked={checked} square={isSelectable} />
+      </Check>
+      {children}
+      {(outlined || selected) && (
+        <View style={[styles.outline, { borderColor: selected ? ink : outlined }]} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderRadius: RADIUS.card },
+  body: { justifyContent: 'center', borderRadius: RADIUS.card },
+  check: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    start: 0,
+    width: TARGET,
+    justifyContent: 'center',
+    borderRadius: RADIUS.card,
+  },
+  outline: {
+    position: 'absolute',
+    inset: 0,
+    borderWidth: 1.5,
+    borderRadius: RADIUS.card,
+    pointerEvents: 'none',
+  },
+});

@@ -1,0 +1,74 @@
+import { StyleSheet, View } from 'react-native';
+
+import Icon from '../ui/Icon';
+import Text from '../ui/Text';
+
+import { useLook } from '../../theme/look';
+
+function Detail({ detail: { key, icon, text, color }, variant }) {
+  const { type } = useLook();
+  const ink = color ?? 'secondary';
+  const glyph = icon && (
+    <Icon
+      testID={key === 'due' ? 'due-soon' : key}
+      name={icon}
+      size={type[variant].fontSize}
+      color={ink}
+    />
+  );
+  if (!text) return glyph;
+  return (
+    <View style={styles.detail}>
+      {glyph}
+      <Text
+        variant={variant}
+        color={ink}
+        strong={Boolean(color)}
+        numberOfLines={key === 'due' ? undefined : 1}
+        style={styles.shrinks}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+/** A task's title and details; side by side when `inline`. */
+export default function CardText({ task, details, density, inline }) {
+  const isDone = task.status === 'done';
+  return (
+    <View style={[styles.text, inline && styles.inline]}>
+      <Text
+        testID="title"
+        variant={density.title}
+        color={isDone ? 'secondary' : 'text'}
+        numberOfLines={density.titleLines}
+        style={[inline && styles.inlineTitle, isDone && styles.struck]}>
+        {task.title}
+      </Text>
+      {details.length > 0 && (
+        <View style={styles.details}>
+          {details.map((detail) => (
+            <Detail key={detail.key} detail={detail} variant={density.detail} />
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Touches go to the card, which outlives its text when a row is recycled.
+  text: { flexShrink: 1, rowGap: 1, pointerEvents: 'none' },
+  inline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12 },
+  inlineTitle: { flexGrow: 1, flexShrink: 1 },
+  struck: { textDecorationLine: 'line-through' },
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 6,
+    maxWidth: '100%',
+  },
+  detail: { flexDirection: 'row', alignItems: 'center', gap: 3, maxWidth: '100%' },
+  shrinks: { flexShrink: 1 },
+});

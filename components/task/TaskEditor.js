@@ -1,0 +1,119 @@
+import { StyleSheet } from 'react-native';
+
+import DisplacedText from './DisplacedText';
+import DueField from './DueField';
+import ReminderField from './ReminderField';
+import ZoneChoice from './ZoneChoice';
+import Banner from '../ui/Banner';
+import Button from '../ui/Button';
+import { ChipRow } from '../ui/Chip';
+import Field from '../ui/Field';
+import HeaderButton from '../ui/HeaderButton';
+import Page from '../ui/Page';
+import Section from '../ui/Section';
+import SwitchRow from '../ui/SwitchRow';
+
+import { useTaskEditor } from '../../hooks/useTaskEditor';
+import { faultText } from '../../utils/faultText';
+import { t } from '../../utils/i18n';
+
+export default function TaskEditor({ task }) {
+  const { values, faults, isValid, actions } = useTaskEditor(task);
+  const textField = (field) => ({
+    testID: `${field}-input`,
+    label: t(`task.${field}`),
+    value: values[field],
+    error: faultText(field, faults[field]),
+    onChangeText: (text) => actions.change({ [field]: text }),
+  });
+  const offerBack = (field) => {
+    const text = task.displaced?.[field];
+    if (text === undefined || text === values[field]) return null;
+    return (
+      <DisplacedText
+        field={field}
+        text={text}
+        onTakeBack={() => actions.change({ [field]: text })}
+        onDrop={() => actions.dropDisplaced(field)}
+      />
+    );
+  };
+  const button = { kind: 'outlined', style: styles.button };
+
+  return (
+    <Page>
+      <HeaderButton
+        testID="save"
+        title={t('common.save')}
+        disabled={!isValid}
+        onPress={actions.save}
+      />
+      {task.deleted && <Banner icon="trash-2" title={t('task.deletedElsewhere')} />}
+      <Field {...textField('title')} lines={[1, 5]} onSubmit={actions.save} />
+      {offerBack('title')}
+      <Field {...textField('notes')} lines={[3, 10]} />
+      {offerBack('notes')}
+      <Section title={t('task.zone')}>
+        <ZoneChoice value={values.quadrant} onChange={(quadrant) => actions.change({ quadrant })} />
+      </Section>
+      {(values.quadrant === 'delegate' || faults.delegatedTo) && (
+        <Field {...textField('delegatedTo')} autoCapitalize="words" />
+      )}
+      <Section title={t('task.due')}>
+        <DueField dueDay={values.dueDay} dueTime={values.dueTime} onChange={actions.change} />
+      </Section>
+      <Section ruled>
+        <ReminderField
+          reminderAt={values.reminderAt}
+          error={faultText('reminderAt', faults.reminderAt)}
+          onToggle={actions.toggleReminder}
+          onChange={actions.setReminder}
+        />
+        <SwitchRow
+          testID="planned"
+          icon="sun"
+          title={t('task.planned')}
+          value={values.planned}
+          onChange={(planned) => actions.change({ planned })}
+        />
+      </Section>
+      <Section ruled>
+        {task.status === 'open' ? (
+          <Button
+            icon="check"
+            title={t('card.complete')}
+            disabled={!isValid}
+            onPress={actions.complete}
+          />
+        ) : (
+          <Button
+            icon="rotate-ccw"
+            title={t('completed.restore')}
+            disabled={!isValid}
+            onPress={actions.restore}
+          />
+        )}
+        <ChipRow>
+          <Button
+            {...button}
+            icon="copy"
+            title={t('task.duplicate')}
+            disabled={!isValid}
+            onPress={actions.duplicate}
+          />
+          <Button
+            {...button}
+            icon="trash-2"
+            color="danger"
+            title={t('common.delete')}
+            onPress={actions.remove}
+          />
+        </ChipRow>
+      </Section>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1, minWidth: '40%' },
+});

@@ -1,0 +1,17 @@
+import { ChipChoice } from '../ui/Chip';
+
+import { ZONES } from '../../rules/zones';
+import { t, zoneName } from '../../utils/i18n';
+
+// Two to a line, as on the board.
+const HALF_LINE = { flexGrow: 1, minWidth: '40%' };
+const OPTIONS = ZONES.map((zone) => ({
+  value: zone,
+  zone,
+  title: zoneName(zone),
+  style: HALF_LINE,
+}));
+
+export default function ZoneChoice(props) {
+  return <ChipChoice label={t('task.zone')} options={OPTIONS} {...props} />;
+}

@@ -1,0 +1,46 @@
+import { memo } from 'react';
+
+import Card from '../task/Card';
+
+import { useDragSession } from '../../hooks/dragContext';
+import { useCardDetails } from '../../hooks/useCardDetails';
+import { stepInPlan } from '../../hooks/usePlan';
+import { completeTasks, planTasks, restoreTasks } from '../../store/taskActions';
+import { useLook } from '../../theme/look';
+import { DENSITY } from '../../theme/tokens';
+import { t } from '../../utils/i18n';
+
+const ACTIONS = {
+  up: (task) => stepInPlan(task, -1),
+  down: (task) => stepInPlan(task, 1),
+  unplan: (task) => planTasks([task.id], false),
+};
+const NAMED_ACTIONS = Object.keys(ACTIONS).map((name) => ({ name, label: t(`card.${name}`) }));
+const SHIFTED_KEYS = { ArrowUp: 'up', ArrowDown: 'down' };
+
+function PlanCard({ task, onOpen }) {
+  const { colors } = useLook();
+  const { details } = useCardDetails(task, { showsPlan: false });
+  const { swallowsPresses } = useDragSession();
+  const toggleDone = task.status === 'done' ? restoreTasks : completeTasks;
+  return (
+    <Card
+      task={task}
+      details={details}
+      density={DENSITY.roomy}
+      outlined={colors.border}
+      body={{
+        onPress: () => !swallowsPresses() && onOpen(task),
+        onKeyDown: ({ key, shiftKey }) => shiftKey && ACTIONS[SHIFTED_KEYS[key]]?.(task),
+        accessibilityActions: NAMED_ACTIONS,
+        onAccessibilityAction: (event) => ACTIONS[event.nativeEvent.actionName]?.(task),
+      }}
+      check={{
+        label: t('card.completeTitled', task),
+        onPress: () => !swallowsPresses() && toggleDone([task.id]),
+      }}
+    />
+  );
+}
+
+export default memo(PlanCard);

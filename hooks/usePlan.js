@@ -1,0 +1,42 @@
+import { useCallback, useMemo } from 'react';
+
+import { planOn } from '../rules/plan';
+import { ZONES } from '../rules/zones';
+import { announce } from '../services/announce';
+import { useClock } from '../store/clock';
+import { moveInPlan } from '../store/taskActions';
+import { useTaskTable } from '../store/tasks';
+import { t } from '../utils/i18n';
+
+const HEADINGS = Object.fromEntries(
+  ZONES.map((zone) => [zone, { id: `heading-${zone}`, heading: zone }])
+);
+
+/** Today's plan as one list of headings and tasks, and the rows that each task may move among. */
+export function usePlanRows() {
+  const today = useClock((clock) => clock.today);
+  const tasks = useTaskTable((table) => table.tasks);
+  const plan = useMemo(() => planOn(tasks, today), [tasks, today]);
+  const rows = useMemo(
+    () => ZONES.flatMap((zone) => (plan[zone].length > 0 ? [HEADINGS[zone], ...plan[zone]] : [])),
+    [plan]
+  );
+  const rangeFor = useCallback(
+    (index) => {
+      const { quadrant } = rows[index];
+      const heading = rows.indexOf(HEADINGS[quadrant]);
+      return [heading + 1, heading + plan[quadrant].length];
+    },
+    [rows, plan]
+  );
+  return { rows, rangeFor };
+}
+
+/** Moves a planned task one place up (-1) or down (1) without a drag. */
+export function stepInPlan(task, step) {
+  const group = planOn(useTaskTable.getState().tasks, useClock.getState().today)[task.quadrant];
+  const index = group.findIndex((other) => other.id === task.id) + step;
+  if (!group[index]) return announce(t(step < 0 ? 'card.alreadyFirst' : 'card.alreadyLast'));
+  moveInPlan(task.id, { [step < 0 ? 'before' : 'after']: group[index].id });
+  announce(t('today.moved', { title: task.title, position: index + 1 }));
+}

@@ -1,0 +1,48 @@
+import { useEffect, useMemo, useRef } from 'react';
+
+import { countPressing } from '../rules/due';
+import { matching } from '../rules/search';
+import { useBoardView } from '../store/boardView';
+import { useClock } from '../store/clock';
+import { useTaskTable } from '../store/tasks';
+
+/** A zone's open tasks that match the search. The array is kept while its tasks are the same. */
+export function useZoneTasks(zone) {
+  const tasks = useTaskTable((table) => table.board[zone]);
+  const query = useBoardView((view) => view.query?.trim() ?? '');
+  return useMemo(() => matching(tasks, query), [tasks, query]);
+}
+
+export function usePressingCounts(tasks) {
+  const clock = useClock();
+  return useMemo(() => countPressing(tasks, clock), [tasks, clock]);
+}
+
+function scrollIntoView(list, index) {
+  const row = list.getLayout(index);
+  if (!row) return;
+  const top = list.getAbsoluteLastScrollOffset();
+  const offset = Math.min(Math.max(top, row.y + row.height - list.getWindowSize().height), row.y);
+  if (offset !== top) list.scrollToOffset({ offset, animated: false });
+}
+
+/** A ref for the zone's list, which then scrolls to revealed cards and to the top of a search. */
+export function useFollowingList(zone) {
+  const listRef = useRef(null);
+  useEffect(
+    () =>
+      useBoardView.subscribe((view, previous) => {
+        if (view.query !== previous.query)
+          listRef.current.scrollToOffset({ offset: 0, animated: false });
+        if (view.reveal === previous.reveal) return;
+        // By the next frame the list has laid out the change that came with the request.
+        requestAnimationFrame(() => {
+          const shown = matching(useTaskTable.getState().board[zone], view.query);
+          const index = shown.findIndex((task) => task.id === view.reveal.id);
+          if (index >= 0 && listRef.current) scrollIntoView(listRef.current, index);
+        });
+      }),
+    [zone]
+  );
+  return listRef;
+}

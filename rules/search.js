@@ -1,0 +1,52 @@
+const ASCII = /^[\t-~]*$/;
+// Latin, Greek and Cyrillic accents, Hebrew points and Arabic vowel marks.
+const MARKS = /[\u0300-\u036f\u0591-\u05bd\u05bf\u05c1\u05c2\u05c7\u064b-\u065f]/g;
+const PLAIN_FORMS = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ı: 'i',
+  ς: 'σ',
+  '’': "'",
+  '‘': "'",
+  '“': '"',
+  '”': '"',
+};
+const HAS_PLAIN_FORM = new RegExp(`[${Object.keys(PLAIN_FORMS).join('')}]`, 'g');
+
+/** Text with case, accents and typographic quotes taken out, for comparing. */
+export function fold(text) {
+  if (ASCII.test(text)) return text.toLowerCase();
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(MARKS, '')
+    .replace(HAS_PLAIN_FORM, (letter) => PLAIN_FORMS[letter]);
+}
+
+// Rows never change in place, so each is folded once.
+const foldedTexts = new WeakMap();
+
+function searchableText(task) {
+  let text = foldedTexts.get(task);
+  if (text === undefined) {
+    text = fold(`${task.title}\n${task.notes}\n${task.delegatedTo ?? ''}`);
+    foldedTexts.set(task, text);
+  }
+  return text;
+}
+
+export const isSearching = (query) => Boolean(query?.trim());
+
+/** The tasks whose title, notes or delegate hold every word of `query`. */
+export function matching(tasks, query) {
+  if (!isSearching(query)) return tasks;
+  const words = fold(query).trim().split(/\s+/);
+  return tasks.filter((task) => {
+    const text = searchableText(task);
+    return words.every((word) => text.includes(word));
+  });
+}

@@ -1,0 +1,35 @@
+import TaskLine from '../components/task/TaskLine';
+import Button from '../components/ui/Button';
+import EmptyState from '../components/ui/EmptyState';
+import List from '../components/ui/List';
+import Page from '../components/ui/Page';
+
+import { usePlanner } from '../hooks/usePlanner';
+import { t } from '../utils/i18n';
+
+/** "Plan my day": tick the open tasks that make up today's plan. */
+export default function PlannerScreen({ navigation }) {
+  const { tasks, ticked, toggle, confirm } = usePlanner();
+  if (tasks.length === 0) {
+    return (
+      <EmptyState icon="inbox" title={t('planner.empty')} hint={t('planner.emptyHint')}>
+        <Button title={t('planner.toMatrix')} onPress={() => navigation.popToTop()} />
+      </EmptyState>
+    );
+  }
+  return (
+    <Page fixed>
+      <List
+        data={tasks}
+        renderItem={({ item }) => (
+          <TaskLine task={item} ticked={ticked.has(item.id)} onToggle={toggle} />
+        )}
+      />
+      <Button
+        testID="confirm"
+        title={t('planner.confirm', { count: ticked.size })}
+        onPress={confirm}
+      />
+    </Page>
+  );
+}

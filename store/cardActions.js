@@ -1,0 +1,72 @@
+/** Everything that can be done to a card without dragging it, for menus, keys and screen readers. */
+import { TOP } from '../rules/ordering';
+import { isPlannedOn } from '../rules/plan';
+import { matching } from '../rules/search';
+import { ZONES } from '../rules/zones';
+import { announce } from '../services/announce';
+import { t, zoneName } from '../utils/i18n';
+import { revealCard, useBoardView } from './boardView';
+import { useClock } from './clock';
+import { archiveTasks, completeTasks, moveTasks, planTasks, removeTasks } from './taskActions';
+import { useTaskTable } from './tasks';
+
+/** The card `steps` below this one (above, if negative) among those on show. */
+export function cardBeside(task, steps) {
+  const shown = matching(
+    useTaskTable.getState().board[task.quadrant],
+    useBoardView.getState().query
+  );
+  return shown[shown.findIndex((other) => other.id === task.id) + steps];
+}
+
+function moveAndShow(task, zone, place) {
+  moveTasks([task.id], zone, place);
+  revealCard(task.id);
+}
+
+function moveBy(task, steps, placeBy) {
+  const neighbour = cardBeside(task, steps);
+  if (neighbour) moveAndShow(task, task.quadrant, placeBy(neighbour.id));
+  else announce(t(steps < 0 ? 'card.alreadyFirst' : 'card.alreadyLast'));
+}
+
+const ACTIONS = [
+  ...ZONES.map((zone) => ({
+    name: zone,
+    zone,
+    label: t('card.moveTo', { zone: zoneName(zone) }),
+    offered: (task) => task.quadrant !== zone,
+    run: (task) => moveAndShow(task, zone),
+  })),
+  { name: 'up', icon: 'arrow-up', run: (task) => moveBy(task, -1, (before) => ({ before })) },
+  { name: 'down', icon: 'arrow-down', run: (task) => moveBy(task, 1, (after) => ({ after })) },
+  { name: 'top', icon: 'chevrons-up', run: (task) => moveBy(task, -1, () => TOP) },
+  {
+    name: 'plan',
+    icon: 'sun',
+    offered: (task, today) => !isPlannedOn(task, today),
+    run: (task) => planTasks([task.id], true),
+  },
+  {
+    name: 'unplan',
+    icon: 'sunset',
+    offered: isPlannedOn,
+    run: (task) => planTasks([task.id], false),
+  },
+  { name: 'complete', icon: 'check', run: (task) => completeTasks([task.id]) },
+  {
+    name: 'archive',
+    icon: 'archive',
+    offered: (task) => task.quadrant === 'eliminate',
+    run: (task) => archiveTasks([task.id]),
+  },
+  { name: 'delete', icon: 'trash-2', color: 'danger', run: (task) => removeTasks([task.id]) },
+].map((action) => ({ ...action, label: action.label ?? t(`card.${action.name}`) }));
+
+export const actionsFor = (task) =>
+  ACTIONS.filter(({ offered }) => !offered || offered(task, useClock.getState().today));
+
+export const runCardAction = (task, name) =>
+  actionsFor(task)
+    .find((action) => action.name === name)
+    ?.run(task);

@@ -1,0 +1,2 @@
+/** The web build leaves sync out. */
+export const resumeSync = () => () => {};
