@@ -19,12 +19,12 @@ export default function PreferencesScreen({ navigation }) {
         <PreferenceChoice name="theme" icon="moon" values={THEMES} />
       </Section>
       <ReminderSettings />
-      <DataSettings onSync={() => navigation.navigate('sync')} />
       <Section ruled title={t('settings.zoneColors')}>
         {ZONES.map((zone) => (
           <ZoneColorChoice key={zone} zone={zone} />
         ))}
       </Section>
+      <DataSettings onSync={() => navigation.navigate('sync')} />
       <Text variant="caption" color="secondary">
         {t('settings.privacy')}
       </Text>

@@ -7,7 +7,7 @@ import { announce } from '../services/announce';
  * The last entry is on screen, unless a drag has set it `aside`. Earlier ones with an `undo` wait
  * beneath it for their turn.
  */
-export const useToasts = create(() => ({ entries: [], aside: false }));
+export const useToasts = create(() => ({ entries: [], aside: false, openSheets: 0 }));
 
 let timer;
 
@@ -15,6 +15,19 @@ function showEntries(entries) {
   clearTimeout(timer);
   if (entries.length > 0) timer = setTimeout(clearToasts, TOAST_MS);
   useToasts.setState({ entries });
+}
+
+/** Counts a sheet as open until the result is called. Undo would lie over its controls. */
+export function noteOpenSheet() {
+  const count = (step) =>
+    useToasts.setState(({ openSheets }) => ({ openSheets: openSheets + step }));
+  count(1);
+  return () => count(-1);
+}
+
+export function entryOnScreen({ entries, aside, openSheets }) {
+  const entry = entries.at(-1);
+  return aside || (entry?.undo && openSheets > 0) ? undefined : entry;
 }
 
 export const clearToasts = () => showEntries([]);

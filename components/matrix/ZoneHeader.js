@@ -18,7 +18,7 @@ export default function ZoneHeader({ zone, tasks, density, enlarged, onAdd }) {
   const traits = t(`zones.${zone}.traits`);
   const alerts = [
     overdue > 0 && t('zone.overdue', { count: overdue }),
-    soon > 0 && t('zone.soon', { count: soon }),
+    soon > 0 && t(overdue > 0 ? 'zone.soon' : 'zone.soonAlone', { count: soon }),
   ].filter(Boolean);
   const hasRoom = enlarged || isTablet;
   const toggle = () => enlargeZone(enlarged ? null : zone);

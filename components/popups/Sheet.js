@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import { useLayoutEffect } from 'react';
 import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import SheetToasts from './SheetToasts';
 
+import { noteOpenSheet } from '../../store/toasts';
 import { useLook } from '../../theme/look';
 import { GUTTER, RADIUS } from '../../theme/tokens';
 import { t } from '../../utils/i18n';
@@ -13,6 +15,7 @@ export default function Sheet({ label, header, children }) {
   const { colors, isTablet } = useLook();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  useLayoutEffect(() => noteOpenSheet(), []);
   const close = () => navigation.goBack();
   return (
     <KeyboardAvoidingView

@@ -1,6 +1,2 @@
-import ToastLayer from './ToastLayer';
-
-/** An iOS modal covers the app's toasts, so it needs its own: at the top, clear of the sheet. */
-export default function SheetToasts() {
-  return <ToastLayer position="top" />;
-}
+// An iOS modal covers the app's toasts, so a sheet needs its own layer.
+export { default } from './ToastLayer';

@@ -7,7 +7,7 @@ import Button from '../ui/Button';
 import Text from '../ui/Text';
 
 import { useBoardView } from '../../store/boardView';
-import { undoLatest, useToasts } from '../../store/toasts';
+import { entryOnScreen, undoLatest, useToasts } from '../../store/toasts';
 import { useLook } from '../../theme/look';
 import { RADIUS, TOOLBAR_HEIGHT, ZONE_CHIP_HEIGHT } from '../../theme/tokens';
 import { t } from '../../utils/i18n';
@@ -17,7 +17,7 @@ const MARGIN = 14;
 // The library has no queue and leaves hidden toasts mounted, so the content comes from the store.
 function LatestToast() {
   const { colors } = useLook();
-  const entry = useToasts((state) => (state.aside ? undefined : state.entries.at(-1)));
+  const entry = useToasts(entryOnScreen);
   if (!entry) return null;
   return (
     <View
@@ -46,11 +46,12 @@ const LAYOUTS = { latest: () => <LatestToast /> };
 // The library shows a toast only in the layer mounted last, so the others ask again when it goes.
 const layers = new Set();
 
-/** Shows the latest toast, clear of the toolbar and of an enlarged zone's chips. */
-export default function ToastLayer({ position = 'bottom' }) {
+/** Shows the latest toast, clear of the toolbar, an enlarged zone's chips and any sheet. */
+export default function ToastLayer() {
   const { isShort } = useLook();
   const insets = useSafeAreaInsets();
   const hasToast = useToasts((state) => state.entries.length > 0);
+  const position = useToasts((state) => (state.openSheets > 0 ? 'top' : 'bottom'));
   const hasChips = useBoardView((view) => view.enlarged !== null);
   const bottomOffset =
     insets.bottom + MARGIN + (isShort ? 0 : TOOLBAR_HEIGHT) + (hasChips ? ZONE_CHIP_HEIGHT + 6 : 0);

@@ -4,7 +4,7 @@ import { ZONES } from '../../rules/zones';
 import { t, zoneName } from '../../utils/i18n';
 
 // Two to a line, as on the board.
-const HALF_LINE = { flexGrow: 1, minWidth: '40%' };
+const HALF_LINE = { paddingHorizontal: 4, flexGrow: 1, flexBasis: '40%' };
 const OPTIONS = ZONES.map((zone) => ({
   value: zone,
   zone,

@@ -39,7 +39,7 @@ export default function MomentPicker({ mode, label, value, onChange, opensItself
         borderRadius: RADIUS.pill,
         background: 'none',
         color: colors.text,
-        font: `500 ${14 * textScale}px system-ui, Roboto, sans-serif`,
+        font: `500 ${14 * textScale}px -apple-system, 'Segoe UI', Roboto, sans-serif`,
       }}
     />
   );
