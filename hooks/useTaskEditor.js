@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { useLeaveGuard } from './useLeaveGuard';
+import { useStableActions } from './useStableActions';
 
 import {
   displacedAfter,
@@ -53,9 +54,11 @@ export function useTaskEditor(task) {
 
   return {
     ...draft,
-    actions: {
+    actions: useStableActions({
       change,
       setReminder,
+      setZone: (quadrant) => change({ quadrant }),
+      setPlanned: (planned) => change({ planned }),
       dropDisplaced: (field) =>
         editTask(task.id, { displaced: displacedAfter(task, { [field]: task.displaced[field] }) }),
       toggleReminder(on) {
@@ -67,6 +70,6 @@ export function useTaskEditor(task) {
       restore: saveThen(() => restoreTasks([task.id])),
       duplicate: saveThen(() => duplicateTask(task.id)),
       remove: () => leaveAfter(remove),
-    },
+    }),
   };
 }

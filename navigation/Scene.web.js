@@ -11,6 +11,7 @@ export const PAGE_PRESENTATION = 'transparentModal';
 /** Does in a browser what the native stack does: hides or locks a covered screen, and takes Back. */
 export default function Scene({ navigation, route, children }) {
   const marker = useRef(null);
+  const sceneElement = useRef(null);
   const depth = useNavigationState(({ routes }) =>
     routes.findIndex(({ key }) => key === route.key)
   );
@@ -21,25 +22,30 @@ export default function Scene({ navigation, route, children }) {
   });
   useBack(depth > 0, () => navigation.goBack());
 
-  const lastFocused = useRef(null);
+  const keyboardFocus = useRef(null);
+  const noteFocus = ({ target }) => {
+    keyboardFocus.current = target.matches('button:focus-visible') ? target : null;
+  };
   useLayoutEffect(() => {
-    const scene = marker.current.closest('[aria-hidden="true"]');
-    if (!cover || !scene) return undefined;
-    scene.inert = true;
-    scene.style.visibility = cover === 'page' ? 'hidden' : '';
+    const scene = (sceneElement.current ??= marker.current.closest('[aria-hidden="true"]'));
+    if (!scene) return undefined;
+    scene.style.contentVisibility = cover === 'page' ? 'hidden' : '';
+    // Locking restyles the whole screen, which can wait until the sheet has been drawn.
+    let timer;
+    const frame = requestAnimationFrame(() => {
+      timer = setTimeout(() => {
+        scene.inert = cover === 'sheet';
+        if (!cover) keyboardFocus.current?.focus({ preventScroll: true });
+      });
+    });
     return () => {
-      scene.inert = false;
-      scene.style.visibility = '';
-      if (lastFocused.current?.matches('[tabindex="0"]'))
-        lastFocused.current.focus({ preventScroll: true });
+      cancelAnimationFrame(frame);
+      clearTimeout(timer);
     };
   }, [cover]);
 
   return (
-    <div
-      ref={marker}
-      style={{ display: 'contents' }}
-      onFocus={({ target }) => (lastFocused.current = target)}>
+    <div ref={marker} style={{ display: 'contents' }} onFocus={noteFocus}>
       {children}
     </div>
   );

@@ -23,6 +23,41 @@
       #root {
         display: flex;
       }
+      /* React Native's defaults, for the elements in components/ui/primitives.web.js. */
+      :where(.box, .words) {
+        position: relative;
+        box-sizing: border-box;
+        min-width: 0;
+        min-height: 0;
+        margin: 0;
+        padding: 0;
+        border: 0 solid;
+      }
+      :where(.box) {
+        display: flex;
+        flex-direction: column;
+        flex-shrink: 0;
+        align-items: stretch;
+        align-content: flex-start;
+        background: none;
+      }
+      :where(.words) {
+        font-family: -apple-system, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif;
+        text-align: start;
+        white-space: pre-wrap;
+        overflow-wrap: break-word;
+        max-width: 100%;
+      }
+      .press {
+        user-select: none;
+        touch-action: manipulation;
+      }
+      .press:enabled {
+        cursor: pointer;
+      }
+      .press:enabled:active {
+        opacity: 0.55;
+      }
       textarea {
         field-sizing: content;
       }

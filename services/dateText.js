@@ -1,4 +1,4 @@
-import { getCalendars, getLocales } from 'expo-localization';
+import { deviceLocale, uses24Hours } from './locale';
 
 const STYLES = {
   time: { hour: 'numeric', minute: '2-digit' },
@@ -16,13 +16,10 @@ export function forgetDateFormats() {
   formats = {};
 }
 
-/** True, false, or null when the locale decides. */
-export const uses24Hours = () => getCalendars()[0].uses24hourClock;
-
 function createFormat(style) {
   const clock24 = 'hour' in STYLES[style] ? uses24Hours() : null;
   const hours = clock24 === null ? {} : { hourCycle: clock24 ? 'h23' : 'h12' };
-  return new Intl.DateTimeFormat(getLocales()[0].languageTag, { ...STYLES[style], ...hours });
+  return new Intl.DateTimeFormat(deviceLocale(), { ...STYLES[style], ...hours });
 }
 
 /** A Date or timestamp in the device's locale, in one of the styles above. */

@@ -1,2 +1,3 @@
-/** On a phone, gesture-handler itself stops a list from scrolling under a held card. */
+/** On a phone, turning a list's scrolling off is all that it takes to keep it under a held card. */
+export const LISTS_NEED_LOCKING = true;
 export const holdScrollingWhile = () => () => {};

@@ -1,3 +1,5 @@
+export const LISTS_NEED_LOCKING = false;
+
 /**
  * Keeps the browser from taking a touch on `view` for scrolling, a menu or a click while `busy()`.
  * The listener has to be there before the touch starts, or the browser ignores it.

@@ -8,11 +8,14 @@ import { createSavedRecord } from './savedRecord';
 const SUFFIX_LENGTH = 4;
 
 /** The Device row. `name` stays null until the user picks one. */
-export const { useRecord: useDevice, save: saveDevice } = createSavedRecord(
-  'device',
-  () => ({ id: null, name: null, discoverable: false }),
-  { id: (id) => id === null || isDeviceId(id), name: (name) => name === null || isDeviceName(name) }
-);
+export const {
+  useRecord: useDevice,
+  save: saveDevice,
+  load: loadDevice,
+} = createSavedRecord('device', () => ({ id: null, name: null, discoverable: false }), {
+  id: (id) => id === null || isDeviceId(id),
+  name: (name) => name === null || isDeviceName(name),
+});
 
 /** This device's id, which is made and saved on first use. */
 export function ownDeviceId() {

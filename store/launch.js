@@ -4,12 +4,13 @@ import { purgeOldTombstones } from '../rules/tombstones';
 import { onForegroundChange } from '../services/foreground';
 import { NewerFormatError, listSetAside } from '../services/storage';
 import { runClock } from './clock';
-import './peers';
-import './preferences';
-import { keepReminders } from './reminderKeeper';
+import { loadDevice } from './device';
+import { loadPeers } from './peers';
+import { loadPreferences } from './preferences';
+import { keepReminders, loadScheduled } from './reminderKeeper';
 import { followOtherWindows, loadTables } from './saving';
 import { resumeSync } from './syncStarter';
-import { changeTasks, useTaskTable } from './tasks';
+import { changeTasks, loadTasks, useTaskTable } from './tasks';
 
 /**
  * `status` is 'loading', 'ready', 'unreadable' (the store gave an error) or 'newer' (a later
@@ -19,7 +20,7 @@ export const useLaunch = create(() => ({ status: 'loading', unreadable: 0 }));
 
 export async function openData() {
   try {
-    await loadTables();
+    await loadTables([loadDevice, loadPreferences, loadPeers, loadScheduled, loadTasks]);
     useLaunch.setState({ status: 'ready', unreadable: (await listSetAside()).length });
   } catch (error) {
     useLaunch.setState({ status: error instanceof NewerFormatError ? 'newer' : 'unreadable' });

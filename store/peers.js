@@ -4,10 +4,14 @@ import { createSavedRecord } from './savedRecord';
 import { saveInTurn } from './saving';
 
 /** The PairedDevice rows. Their secrets are in the secure store, under the peer's id. */
-const { useRecord: usePeers, save } = createSavedRecord('pairedDevices', () => ({ peers: [] }), {
+const {
+  useRecord: usePeers,
+  save,
+  load: loadPeers,
+} = createSavedRecord('pairedDevices', () => ({ peers: [] }), {
   peers: (peers) => Array.isArray(peers) && peers.every((peer) => isDeviceId(peer?.id)),
 });
-export { usePeers };
+export { loadPeers, usePeers };
 
 export const peerWithId = (id) => usePeers.getState().peers.find((peer) => peer.id === id);
 

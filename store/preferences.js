@@ -5,7 +5,11 @@ import { createSavedRecord } from './savedRecord';
 const isCount = (value) => Number.isInteger(value) && value >= 0;
 
 /** The Settings row. */
-export const { useRecord: usePreferences, save: savePreferences } = createSavedRecord(
+export const {
+  useRecord: usePreferences,
+  save: savePreferences,
+  load: loadPreferences,
+} = createSavedRecord(
   'settings',
   () => ({
     theme: 'system',

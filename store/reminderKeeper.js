@@ -10,11 +10,12 @@ import { createSavedRecord } from './savedRecord';
 import { useTaskTable } from './tasks';
 import { notify } from './toasts';
 
-const { useRecord: useScheduled, save: saveScheduled } = createSavedRecord(
-  'scheduledNotifications',
-  () => ({ records: [] })
-);
-export { useScheduled };
+const {
+  useRecord: useScheduled,
+  save: saveScheduled,
+  load: loadScheduled,
+} = createSavedRecord('scheduledNotifications', () => ({ records: [] }));
+export { loadScheduled };
 
 // What this run of the app has handed to the system: reminders by task id, and the daily prompt.
 let placed = new Map();

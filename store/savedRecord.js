@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 
 import { decode, encode, readText, removeKeys, setAside, writeText } from '../services/storage';
-import { registerLoader, saveInTurn } from './saving';
+import { saveInTurn } from './saving';
 
 /**
  * A small table kept whole under one key. `checks` maps a field to a test of its stored value.
@@ -48,6 +48,5 @@ export function createSavedRecord(key, makeDefaults, checks = {}) {
     });
   }
 
-  registerLoader(load);
-  return { useRecord, save };
+  return { useRecord, save, load };
 }

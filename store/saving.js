@@ -3,25 +3,24 @@ import { listKeys, removeKeys } from '../services/storage';
 import { t } from '../utils/i18n';
 import { notify } from './toasts';
 
-const loaders = [];
+let loaders = [];
 let lastTurn = Promise.resolve();
-
-/** Registers a function that reads one table from storage into its store. */
-export const registerLoader = (load) => loaders.push(load);
 
 async function runLoaders() {
   for (const load of loaders) await load();
 }
 
 /** Storage jobs run one at a time, in the order asked for. */
-export function inTurn(job) {
+function inTurn(job) {
   const turn = lastTurn.then(job);
   lastTurn = turn.catch(() => {});
   return turn;
 }
 
-export const loadTables = () =>
+/** Each loader reads one table into its store; they run again when another tab has written. */
+export const loadTables = (tableLoaders) =>
   inTurn(() => {
+    loaders = tableLoaders;
     takeOutsideChange();
     return runLoaders();
   });

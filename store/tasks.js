@@ -5,7 +5,7 @@ import { mergeRows } from '../rules/merge';
 import { faultyField } from '../rules/taskRow';
 import { createPagedTable } from '../services/pagedTable';
 import { ownDeviceId, useDevice } from './device';
-import { registerLoader, saveInTurn } from './saving';
+import { saveInTurn } from './saving';
 
 const isRow = (row) => !faultyField(row);
 const table = createPagedTable('tasks', isRow);
@@ -25,7 +25,7 @@ function show(rows) {
   useTaskTable.setState({ tasks, board: boardAfter(state, rows) });
 }
 
-registerLoader(async () => {
+export async function loadTasks() {
   await table.load();
   const tasks = table.savedRows();
   // Another browser tab may have edited the same tasks since these changes were made.
@@ -36,7 +36,7 @@ registerLoader(async () => {
     for (const row of change.rows) tasks.set(row.id, row);
   }
   showAll(tasks);
-});
+}
 
 async function write(change) {
   // It was built on an earlier change that failed, and was rolled back with it.

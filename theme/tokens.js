@@ -7,6 +7,7 @@ export const MOTION_MS = 140;
 
 export const RADIUS = { card: 12, control: 14, panel: 16, pill: 22, sheet: 28 };
 
+export const ICON_FONT = 'feather';
 export const HEADING_FONT = 'Poppins-SemiBold';
 
 const heading = (size, line, maxScale) => ({ size, line, maxScale, fontFamily: HEADING_FONT });

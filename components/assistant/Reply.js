@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import ZoneBadge from '../task/ZoneBadge';
 import ZoneChoice from '../task/ZoneChoice';
@@ -6,6 +6,7 @@ import Button from '../ui/Button';
 import Panel from '../ui/Panel';
 import Row from '../ui/Row';
 import Text from '../ui/Text';
+import { View } from '../ui/primitives';
 
 import { t, zoneName } from '../../utils/i18n';
 

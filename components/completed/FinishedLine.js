@@ -1,9 +1,10 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import IconButton from '../ui/IconButton';
 import Press from '../ui/Press';
 import Text from '../ui/Text';
+import { View } from '../ui/primitives';
 
 import { finishedAt } from '../../rules/history';
 import { dateText } from '../../services/dateText';

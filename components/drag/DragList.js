@@ -6,6 +6,7 @@ import List from '../ui/List';
 
 import { useDragSession, useDragState } from '../../hooks/dragContext';
 import { rowShift } from '../../rules/slots';
+import { LISTS_NEED_LOCKING } from '../../services/touchScrolling';
 import { useLook } from '../../theme/look';
 import { RADIUS } from '../../theme/tokens';
 
@@ -14,7 +15,7 @@ const HIDDEN = 'hidden';
 const ListContext = createContext(null);
 
 /** A row that makes way for the gap by moving, so that the list's data and layout stay put. */
-function Cell({ index, style, ...props }) {
+function Cell({ index, ...props }) {
   const { id } = useContext(ListContext);
   const { motionMs } = useLook();
   const { state } = useDragSession();
@@ -30,7 +31,7 @@ function Cell({ index, style, ...props }) {
   return (
     <Glide
       {...props}
-      style={shift === HIDDEN ? [style, styles.hidden] : style}
+      hidden={shift === HIDDEN}
       offset={shift === HIDDEN ? 0 : shift}
       glideMs={state.getState().held ? motionMs : 0}
       arrival={arrival}
@@ -48,15 +49,21 @@ function GapOutline() {
   );
 }
 
+/** Lets a list that the card did not come from scroll far enough to show a gap at its end. */
+function RoomForGap() {
+  const { id } = useContext(ListContext);
+  const height = useDragState(({ held }) => (held && held.listId !== id ? held.frame.height : 0));
+  return height > 0 && <View style={{ height }} />;
+}
+
 /** Subscribes in FlashList's stead, so that a lift or a drop does not lay out every list again. */
 function Scroller({ children, ...props }) {
-  const { id } = useContext(ListContext);
-  const held = useDragState((state) => state.held);
+  const isLocked = useDragState(({ held }) => LISTS_NEED_LOCKING && held !== null);
   return (
-    <ScrollView {...props} scrollEnabled={!held}>
-      {held && <GapOutline />}
+    <ScrollView {...props} scrollEnabled={!isLocked}>
+      <GapOutline />
       {children}
-      {held && held.listId !== id && <View style={{ height: held.frame.height }} />}
+      <RoomForGap />
     </ScrollView>
   );
 }
@@ -111,7 +118,6 @@ export default function DragList({ id, data, ink, rowGap, canLift, rangeFor, lis
 
 const styles = StyleSheet.create({
   list: { flex: 1 },
-  hidden: { opacity: 0 },
   gap: {
     position: 'absolute',
     start: 0,

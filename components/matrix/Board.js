@@ -1,11 +1,12 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { endInsetFor } from './BoardCard';
 import Zone from './Zone';
 import ZoneChip from './ZoneChip';
 import DragSurface from '../drag/DragSurface';
 import CardInHand from '../task/CardInHand';
+import { View } from '../ui/primitives';
 
 import { ZONES } from '../../rules/zones';
 import { useBoardView } from '../../store/boardView';

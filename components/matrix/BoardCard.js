@@ -1,9 +1,10 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import Card from '../task/Card';
 import Icon from '../ui/Icon';
 import Press from '../ui/Press';
+import { View } from '../ui/primitives';
 
 import { useBoardCard } from '../../hooks/useBoardCard';
 import { useCardDetails } from '../../hooks/useCardDetails';

@@ -1,9 +1,11 @@
-import { StyleSheet, View } from 'react-native';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
 
 import Button from '../ui/Button';
 import IconButton from '../ui/IconButton';
 import SearchField from '../ui/SearchField';
 import Text from '../ui/Text';
+import { View } from '../ui/primitives';
 
 import { useBack } from '../../hooks/useBack';
 import { momentOn } from '../../rules/days';
@@ -54,7 +56,7 @@ function Title() {
   );
 }
 
-export default function BoardHeader() {
+function BoardHeader() {
   const isSearchOpen = useBoardView((view) => view.query !== null);
   return <View style={styles.header}>{isSearchOpen ? <Search /> : <Title />}</View>;
 }
@@ -70,3 +72,5 @@ const styles = StyleSheet.create({
     paddingStart: 6,
   },
 });
+
+export default memo(BoardHeader);

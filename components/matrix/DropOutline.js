@@ -1,4 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+
+import { View } from '../ui/primitives';
 
 import { useDragState } from '../../hooks/dragContext';
 import { useLook } from '../../theme/look';

@@ -1,7 +1,8 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import Button from '../ui/Button';
 import Text from '../ui/Text';
+import { View } from '../ui/primitives';
 
 import { useBack } from '../../hooks/useBack';
 import { useSelection } from '../../hooks/useSelection';

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import ToolbarButton, { ToolbarFrame } from './ToolbarButton';
@@ -17,7 +18,7 @@ function TodayButton(props) {
   );
 }
 
-export default function Toolbar({ onAdd, onGo }) {
+function Toolbar({ onAdd, onGo }) {
   const { colors } = useLook();
   const linkTo = (route, icon) => ({
     icon,
@@ -47,3 +48,5 @@ export default function Toolbar({ onAdd, onGo }) {
 const styles = StyleSheet.create({
   add: { width: 52, height: 48, margin: 4, borderRadius: 18 },
 });
+
+export default memo(Toolbar);

@@ -1,11 +1,12 @@
 import { memo, useCallback } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import BoardCard from './BoardCard';
 import DropOutline from './DropOutline';
 import EmptyZone from './EmptyZone';
 import ZoneHeader from './ZoneHeader';
 import DragList from '../drag/DragList';
+import { View } from '../ui/primitives';
 
 import { useDropArea } from '../../hooks/dragContext';
 import { useFollowingList, useZoneTasks } from '../../hooks/useZone';

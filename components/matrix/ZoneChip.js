@@ -1,8 +1,9 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import DropOutline from './DropOutline';
 import Press from '../ui/Press';
 import Text from '../ui/Text';
+import { View } from '../ui/primitives';
 
 import { useDropArea } from '../../hooks/dragContext';
 import { useZoneTasks } from '../../hooks/useZone';

@@ -1,8 +1,9 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import IconButton from '../ui/IconButton';
 import Press from '../ui/Press';
 import Text from '../ui/Text';
+import { View } from '../ui/primitives';
 
 import { usePressingCounts } from '../../hooks/useZone';
 import { enlargeZone, selectCards } from '../../store/boardView';

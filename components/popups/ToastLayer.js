@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
@@ -17,7 +17,7 @@ const MARGIN = 14;
 // The library has no queue and leaves hidden toasts mounted, so the content comes from the store.
 function LatestToast() {
   const { colors } = useLook();
-  const entry = useToasts(entryOnScreen);
+  const entry = useDeferredValue(useToasts(entryOnScreen));
   if (!entry) return null;
   return (
     <View
@@ -48,9 +48,10 @@ const layers = new Set();
 
 /** Shows the latest toast, clear of the toolbar, an enlarged zone's chips and any sheet. */
 export default function ToastLayer() {
-  const { isShort } = useLook();
+  const { isShort, motionMs } = useLook();
   const insets = useSafeAreaInsets();
-  const hasToast = useToasts((state) => state.entries.length > 0);
+  // Deferred, so that the change which a toast reports is drawn first.
+  const hasToast = useDeferredValue(useToasts((state) => state.entries.length > 0));
   const position = useToasts((state) => (state.openSheets > 0 ? 'top' : 'bottom'));
   const hasChips = useBoardView((view) => view.enlarged !== null);
   const bottomOffset =
@@ -70,7 +71,8 @@ export default function ToastLayer() {
     };
   }, [hasToast, position, topOffset, bottomOffset]);
 
-  return <Toast config={LAYOUTS} swipeable={false} />;
+  const animation = useMemo(() => ({ type: 'timing', duration: motionMs }), [motionMs]);
+  return <Toast config={LAYOUTS} animationConfig={animation} swipeable={false} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,8 +1,9 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import Icon from '../ui/Icon';
 import Press from '../ui/Press';
 import Text from '../ui/Text';
+import { View } from '../ui/primitives';
 
 import { ZONE_PRESETS } from '../../constants/zoneColors';
 import { chooseZoneColor, usePreferences } from '../../store/preferences';

@@ -1,11 +1,13 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import CardText from './CardText';
 import Press from '../ui/Press';
 import Ring from '../ui/Ring';
+import { View } from '../ui/primitives';
 
 import { spokenCard } from '../../hooks/useCardDetails';
 import { useLook } from '../../theme/look';
+import { edgeOf, fillOf, styleBy } from '../../theme/paint';
 import { RADIUS, TARGET } from '../../theme/tokens';
 
 /**
@@ -28,46 +30,47 @@ export default function Card({
   const [Body, Check] = body ? [Press, Press] : [View, View];
   const isSelectable = selected !== undefined;
   const checked = isSelectable ? selected : task.status === 'done';
-  const padding = {
-    minHeight: density.cardHeight,
-    paddingVertical: density.cardPadding,
-    paddingStart: density.textStart,
-    paddingEnd: endInset,
-  };
   return (
-    <View
-      testID={body && `card-${task.id}`}
-      style={[styles.card, { marginBottom: density.cardGap, backgroundColor: colors.card }]}>
+    <View testID={body && `card-${task.id}`} style={[cardOf(density), fillOf(colors.card)]}>
       <Body
         {...(body && { label: spokenCard(task, details), ...body })}
-        style={[styles.body, padding]}>
+        style={[bodyOf(density), endInsetOf(endInset)]}>
         <CardText task={task} details={details} density={density} inline={isTablet} />
       </Body>
       <Check
         {...(check && { testID: 'check', role: 'checkbox', 'aria-checked': checked, ...check })}
-        style={[styles.check, { paddingStart: (density.textStart - density.ring) / 2 }]}>
+        style={checkOf(density)}>
         <Ring size={density.ring} color={ink} checked={checked} square={isSelectable} />
       </Check>
       {children}
       {(outlined || selected) && (
-        <View style={[styles.outline, { borderColor: selected ? ink : outlined }]} />
+        <View style={[styles.outline, edgeOf(selected ? ink : outlined)]} />
       )}
     </View>
   );
 }
 
+const cardOf = styleBy(({ cardGap }) => ({ marginBottom: cardGap, borderRadius: RADIUS.card }));
+const bodyOf = styleBy(({ cardHeight, cardPadding, textStart }) => ({
+  justifyContent: 'center',
+  minHeight: cardHeight,
+  paddingVertical: cardPadding,
+  paddingStart: textStart,
+  borderRadius: RADIUS.card,
+}));
+const endInsetOf = styleBy((paddingEnd) => ({ paddingEnd }));
+const checkOf = styleBy(({ textStart, ring }) => ({
+  position: 'absolute',
+  top: 0,
+  bottom: 0,
+  start: 0,
+  width: TARGET,
+  justifyContent: 'center',
+  paddingStart: (textStart - ring) / 2,
+  borderRadius: RADIUS.card,
+}));
+
 const styles = StyleSheet.create({
-  card: { borderRadius: RADIUS.card },
-  body: { justifyContent: 'center', borderRadius: RADIUS.card },
-  check: {
-    position: 'absolute',
-    top: 0,
-    bottom: 0,
-    start: 0,
-    width: TARGET,
-    justifyContent: 'center',
-    borderRadius: RADIUS.card,
-  },
   outline: {
     position: 'absolute',
     inset: 0,

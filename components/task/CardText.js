@@ -1,7 +1,8 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import Icon from '../ui/Icon';
 import Text from '../ui/Text';
+import { View } from '../ui/primitives';
 
 import { useLook } from '../../theme/look';
 
@@ -35,16 +36,19 @@ function Detail({ detail: { key, icon, text, color }, variant }) {
 /** A task's title and details; side by side when `inline`. */
 export default function CardText({ task, details, density, inline }) {
   const isDone = task.status === 'done';
-  return (
-    <View style={[styles.text, inline && styles.inline]}>
-      <Text
-        testID="title"
-        variant={density.title}
-        color={isDone ? 'secondary' : 'text'}
-        numberOfLines={density.titleLines}
-        style={[inline && styles.inlineTitle, isDone && styles.struck]}>
-        {task.title}
-      </Text>
+  const title = (
+    <Text
+      testID="title"
+      variant={density.title}
+      color={isDone ? 'secondary' : 'text'}
+      numberOfLines={density.titleLines}
+      style={[inline && styles.inlineTitle, isDone && styles.struck]}>
+      {task.title}
+    </Text>
+  );
+  const text = (
+    <>
+      {title}
       {details.length > 0 && (
         <View style={styles.details}>
           {details.map((detail) => (
@@ -52,13 +56,12 @@ export default function CardText({ task, details, density, inline }) {
           ))}
         </View>
       )}
-    </View>
+    </>
   );
+  return inline ? <View style={styles.inline}>{text}</View> : text;
 }
 
 const styles = StyleSheet.create({
-  // Touches go to the card, which outlives its text when a row is recycled.
-  text: { flexShrink: 1, rowGap: 1, pointerEvents: 'none' },
   inline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12 },
   inlineTitle: { flexGrow: 1, flexShrink: 1 },
   struck: { textDecorationLine: 'line-through' },
@@ -68,6 +71,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: 6,
     maxWidth: '100%',
+    marginTop: 1,
   },
   detail: { flexDirection: 'row', alignItems: 'center', gap: 3, maxWidth: '100%' },
   shrinks: { flexShrink: 1 },

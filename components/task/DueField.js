@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 
 import Chip, { ChipRow } from '../ui/Chip';
 import IconButton from '../ui/IconButton';
@@ -11,7 +11,7 @@ import { t } from '../../utils/i18n';
 const END_OF_WORK = '17:00';
 
 /** A due day, by chip or picker, and its optional time. `onChange` gets { dueDay, dueTime }. */
-export default function DueField({ dueDay, dueTime, onChange }) {
+function DueField({ dueDay, dueTime, onChange }) {
   const today = useClock((clock) => clock.today);
   // Which picker the user has just asked for, so that it can open without a second tap.
   const [asked, setAsked] = useState(null);
@@ -75,3 +75,5 @@ export default function DueField({ dueDay, dueTime, onChange }) {
     </ChipRow>
   );
 }
+
+export default memo(DueField);

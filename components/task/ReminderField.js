@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import RemindersOffBanner from '../reminders/RemindersOffBanner';
 import { ChipRow } from '../ui/Chip';
 import FaultText from '../ui/FaultText';
@@ -8,7 +10,7 @@ import { clockTimeOf, dayOf, momentOn } from '../../rules/days';
 import { REMINDERS_NEED_OPEN_PAGE } from '../../services/notifier';
 import { t } from '../../utils/i18n';
 
-export default function ReminderField({ reminderAt, error, onToggle, onChange }) {
+function ReminderField({ reminderAt, error, onToggle, onChange }) {
   const moment = reminderAt && new Date(reminderAt);
   // Joining a day and a clock time also drops the seconds that native pickers leave in.
   const set = (day, time) => onChange(momentOn(dayOf(day), clockTimeOf(time)).toISOString());
@@ -47,3 +49,5 @@ export default function ReminderField({ reminderAt, error, onToggle, onChange })
     </>
   );
 }
+
+export default memo(ReminderField);

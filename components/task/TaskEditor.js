@@ -1,12 +1,9 @@
-import { StyleSheet } from 'react-native';
-
 import DisplacedText from './DisplacedText';
 import DueField from './DueField';
 import ReminderField from './ReminderField';
+import TaskButtons from './TaskButtons';
 import ZoneChoice from './ZoneChoice';
 import Banner from '../ui/Banner';
-import Button from '../ui/Button';
-import { ChipRow } from '../ui/Chip';
 import Field from '../ui/Field';
 import HeaderButton from '../ui/HeaderButton';
 import Page from '../ui/Page';
@@ -38,7 +35,6 @@ export default function TaskEditor({ task }) {
       />
     );
   };
-  const button = { kind: 'outlined', style: styles.button };
 
   return (
     <Page>
@@ -54,7 +50,7 @@ export default function TaskEditor({ task }) {
       <Field {...textField('notes')} lines={[3, 10]} />
       {offerBack('notes')}
       <Section title={t('task.zone')}>
-        <ZoneChoice value={values.quadrant} onChange={(quadrant) => actions.change({ quadrant })} />
+        <ZoneChoice value={values.quadrant} onChange={actions.setZone} />
       </Section>
       {(values.quadrant === 'delegate' || faults.delegatedTo) && (
         <Field {...textField('delegatedTo')} autoCapitalize="words" />
@@ -74,46 +70,10 @@ export default function TaskEditor({ task }) {
           icon="sun"
           title={t('task.planned')}
           value={values.planned}
-          onChange={(planned) => actions.change({ planned })}
+          onChange={actions.setPlanned}
         />
       </Section>
-      <Section ruled>
-        {task.status === 'open' ? (
-          <Button
-            icon="check"
-            title={t('card.complete')}
-            disabled={!isValid}
-            onPress={actions.complete}
-          />
-        ) : (
-          <Button
-            icon="rotate-ccw"
-            title={t('completed.restore')}
-            disabled={!isValid}
-            onPress={actions.restore}
-          />
-        )}
-        <ChipRow>
-          <Button
-            {...button}
-            icon="copy"
-            title={t('task.duplicate')}
-            disabled={!isValid}
-            onPress={actions.duplicate}
-          />
-          <Button
-            {...button}
-            icon="trash-2"
-            color="danger"
-            title={t('common.delete')}
-            onPress={actions.remove}
-          />
-        </ChipRow>
-      </Section>
+      <TaskButtons isDone={task.status === 'done'} isValid={isValid} actions={actions} />
     </Page>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { flexGrow: 1, minWidth: '40%' },
-});

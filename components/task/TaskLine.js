@@ -1,10 +1,11 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import CardText from './CardText';
 import Press from '../ui/Press';
 import Ring from '../ui/Ring';
 import Text from '../ui/Text';
+import { View } from '../ui/primitives';
 
 import { spokenCard, useCardDetails } from '../../hooks/useCardDetails';
 import { useLook } from '../../theme/look';

@@ -1,6 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import Text from '../ui/Text';
+import { View } from '../ui/primitives';
 
 import { useLook } from '../../theme/look';
 import { RADIUS } from '../../theme/tokens';

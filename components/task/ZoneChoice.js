@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import { ChipChoice } from '../ui/Chip';
 
 import { ZONES } from '../../rules/zones';
@@ -12,6 +14,8 @@ const OPTIONS = ZONES.map((zone) => ({
   style: HALF_LINE,
 }));
 
-export default function ZoneChoice(props) {
+function ZoneChoice(props) {
   return <ChipChoice label={t('task.zone')} options={OPTIONS} {...props} />;
 }
+
+export default memo(ZoneChoice);

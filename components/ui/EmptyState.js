@@ -1,7 +1,8 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import Icon from './Icon';
 import Text from './Text';
+import { View } from './primitives';
 
 import { useLook } from '../../theme/look';
 

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useLayoutEffect } from 'react';
+import { useEffectEvent, useLayoutEffect } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
 import Button from './Button';
@@ -7,12 +7,14 @@ import Button from './Button';
 /** Puts a text button at the end of the screen's native header, for as long as it is rendered. */
 export default function HeaderButton({ title, color, disabled, testID, onPress }) {
   const navigation = useNavigation();
+  // Setting options renders the whole stack, so a new handler alone must not.
+  const press = useEffectEvent(onPress);
   useLayoutEffect(() => {
-    const props = { title, color, disabled, testID, onPress };
+    const props = { title, color, disabled, testID, onPress: () => press() };
     navigation.setOptions({
       headerRight: () => <Button kind="text" style={styles.button} {...props} />,
     });
-  }, [navigation, title, color, disabled, testID, onPress]);
+  }, [navigation, title, color, disabled, testID]);
   useLayoutEffect(() => () => navigation.setOptions({ headerRight: undefined }), [navigation]);
   return null;
 }

@@ -3,7 +3,8 @@ import { useEffect, useEffectEvent } from 'react';
 
 import Chip from './Chip';
 
-import { dateText, uses24Hours } from '../../services/dateText';
+import { dateText } from '../../services/dateText';
+import { uses24Hours } from '../../services/locale';
 
 /** A chip that opens Android's dialog; at once, if `opensItself`. */
 export default function MomentPicker({ mode, label, value, onChange, opensItself, testID }) {

@@ -1,4 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+
+import { View } from './primitives';
 
 import { useLook } from '../../theme/look';
 import { RADIUS } from '../../theme/tokens';

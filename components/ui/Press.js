@@ -1,26 +1,19 @@
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useLook } from '../../theme/look';
 import { TARGET } from '../../theme/tokens';
 import { pressFeedback } from './pressFeedback';
+import { Pressable } from './primitives';
 
 /** Anything that can be tapped: thumb-sized, with the platform's own feedback. */
-export default function Press({ role = 'button', label, style, disabled, onPress, ...props }) {
+export default function Press({ role = 'button', label, style, disabled, ...props }) {
   const { colors } = useLook();
   const base = [styles.target, style, disabled && styles.disabled];
-  // In a browser only buttons answer the space bar by themselves.
-  const pressOnSpace = (event) => {
-    if (event.key !== ' ') return;
-    event.preventDefault();
-    onPress();
-  };
   return (
     <Pressable
       role={role}
       aria-label={label}
       disabled={disabled}
-      onPress={onPress}
-      onKeyDown={role === 'button' ? undefined : pressOnSpace}
       {...pressFeedback(base, colors)}
       {...props}
     />

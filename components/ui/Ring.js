@@ -1,17 +1,24 @@
-import { StyleSheet, View } from 'react-native';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
 
 import Icon from './Icon';
+import { View } from './primitives';
+
+import { edgeOf, fillOf, styleBy } from '../../theme/paint';
+
+const circleOf = styleBy((size) => ({ width: size, height: size, borderRadius: size / 2 }));
 
 /** The checkbox's picture: round for "done", square for "selected". */
-export default function Ring({ size = 22, color, checked, square }) {
-  const shape = {
-    width: size,
-    height: size,
-    borderRadius: square ? 6 : size / 2,
-    borderColor: color,
-  };
+function Ring({ size = 22, color, checked, square }) {
   return (
-    <View style={[styles.ring, shape, checked && { backgroundColor: color }]}>
+    <View
+      style={[
+        styles.ring,
+        circleOf(size),
+        edgeOf(color),
+        square && styles.square,
+        checked && fillOf(color),
+      ]}>
       {checked && <Icon name="check" size={size - 8} color="card" />}
     </View>
   );
@@ -19,4 +26,7 @@ export default function Ring({ size = 22, color, checked, square }) {
 
 const styles = StyleSheet.create({
   ring: { alignItems: 'center', justifyContent: 'center', borderWidth: 1.5 },
+  square: { borderRadius: 6 },
 });
+
+export default memo(Ring);

@@ -1,6 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import Text from './Text';
+import { View } from './primitives';
 
 import { useLook } from '../../theme/look';
 

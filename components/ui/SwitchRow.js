@@ -1,8 +1,10 @@
+import { memo } from 'react';
+
 import Row from './Row';
 import Toggle from './Toggle';
 
 /** The whole row is the switch, which makes it a large target with its title as the label. */
-export default function SwitchRow({ value, onChange, ...props }) {
+function SwitchRow({ value, onChange, ...props }) {
   return (
     <Row
       role="switch"
@@ -14,3 +16,5 @@ export default function SwitchRow({ value, onChange, ...props }) {
     </Row>
   );
 }
+
+export default memo(SwitchRow);

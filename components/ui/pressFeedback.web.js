@@ -1,0 +1,2 @@
+/** The page's style sheet dims a pressed button. */
+export const pressFeedback = (style) => ({ style });
