@@ -1,6 +1,9 @@
 const fs = require('node:fs');
 const path = require('node:path');
 
+// Tests that care about the time zone choose their own.
+process.env.TZ = 'UTC';
+
 // tests/standIns/<package name>.js replaces that package in every test.
 const STAND_INS = path.join(__dirname, 'tests', 'standIns');
 const moduleNameMapper = Object.fromEntries(

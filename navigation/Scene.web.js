@@ -29,11 +29,12 @@ export default function Scene({ navigation, route, children }) {
   useLayoutEffect(() => {
     const scene = (sceneElement.current ??= marker.current.closest('[aria-hidden="true"]'));
     if (!scene) return undefined;
-    scene.style.contentVisibility = cover === 'page' ? 'hidden' : '';
-    // Locking restyles the whole screen, which can wait until the sheet has been drawn.
+    if (cover !== 'page') scene.style.visibility = '';
+    // Hiding or locking restyles the whole screen, which can wait until its cover has been drawn.
     let timer;
     const frame = requestAnimationFrame(() => {
       timer = setTimeout(() => {
+        if (cover === 'page') scene.style.visibility = 'hidden';
         scene.inert = cover === 'sheet';
         if (!cover) keyboardFocus.current?.focus({ preventScroll: true });
       });

@@ -1,8 +1,8 @@
 import { decode, encode, listKeys, readText, removeKeys, setAside, writeText } from './storage';
 
 // At three bytes a character, the largest page stays far below Android's 2 MB read limit.
-const MAX_PAGE_CHARS = 128_000;
-const FRESH_PAGE_CHARS = 64_000;
+const MAX_PAGE_CHARS = 64_000;
+const FRESH_PAGE_CHARS = 32_000;
 // A younger page that nothing points to may be another browser tab's change, half written.
 const STRAY_PAGE_AGE_MS = 60_000;
 

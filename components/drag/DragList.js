@@ -1,5 +1,5 @@
 import { createContext, useContext, useEffect, useLayoutEffect, useMemo, useRef } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 
 import Glide from './Glide';
 import List from '../ui/List';
@@ -117,7 +117,8 @@ export default function DragList({ id, data, ink, rowGap, canLift, rangeFor, lis
 }
 
 const styles = StyleSheet.create({
-  list: { flex: 1 },
+  // Containment spares a browser from laying out the page each time the list measures its rows.
+  list: { flex: 1, ...Platform.select({ web: { contain: 'strict' } }) },
   gap: {
     position: 'absolute',
     start: 0,

@@ -37,7 +37,7 @@ function Rows({ onOpen }) {
     [onOpen]
   );
   return (
-    <View ref={areaRef} collapsable={false} style={styles.fill}>
+    <View ref={areaRef} testID="area-plan" collapsable={false} style={styles.fill}>
       <DragList
         id="plan"
         data={rows}

@@ -29,6 +29,14 @@ export async function fingerOn(page) {
       }
     },
 
+    /** Sent without waiting, so that a busy machine cannot turn it into a hold. */
+    async swipe(from, to) {
+      const early = { x: from.x + (to.x - from.x) / 4, y: from.y + (to.y - from.y) / 4 };
+      await Promise.all([finger.down(from), touch('touchMove', (at = early))]);
+      await finger.moveTo(to);
+      await finger.up();
+    },
+
     async lift(point) {
       await finger.down(point);
       await page.getByTestId('held-card').waitFor({ timeout: LIFT_TIMEOUT_MS });

@@ -8,7 +8,7 @@ export const ZONE_NAMES = {
 };
 
 const CREATED = '2027-01-01T08:00:00.000Z';
-const ROWS_PER_PAGE = 150;
+const ROWS_PER_PAGE = 70;
 let serial = 0;
 
 /** Its id is its title unless given, and rows made one after another keep that order. */

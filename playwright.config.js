@@ -1,0 +1,15 @@
+const { defineConfig } = require('@playwright/test');
+
+const { launchOptions } = require('./scripts/browser');
+
+module.exports = defineConfig({
+  testDir: 'tests/browser',
+  testMatch: '*.spec.js',
+  outputDir: '.output/browser-tests',
+  fullyParallel: true,
+  workers: '50%',
+  timeout: 120_000,
+  expect: { timeout: 10_000 },
+  reporter: 'line',
+  use: { launchOptions: launchOptions(), actionTimeout: 15_000 },
+});

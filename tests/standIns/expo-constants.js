@@ -1,0 +1,3 @@
+import app from '../../app.json';
+
+export default { deviceName: 'Phone', expoConfig: app.expo };

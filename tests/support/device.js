@@ -1,0 +1,107 @@
+/** A phone under Jest: its own storage and system services, on which the whole app is launched. */
+import { act, render } from '@testing-library/react-native';
+import { setRenderResult } from '@testing-library/react-native/build/screen';
+import { AppState, Platform } from 'react-native';
+
+import packageJson from '../../package.json';
+import { rowsStored, storeOf } from './rows';
+import { settle, userOf } from './user';
+
+const OWN_PACKAGES = [
+  '@react-native-async-storage/async-storage',
+  'expo-notifications',
+  'expo-secure-store',
+];
+const NOT_SHARED = [
+  ...OWN_PACKAGES,
+  'expo',
+  '@expo/vector-icons',
+  'react-dom',
+  'react-native-web',
+  'react-native-tcp-socket',
+  'react-native-zeroconf',
+];
+
+// Each launch gets fresh copies of the app's modules, but the libraries are loaded once.
+for (const name of Object.keys(packageJson.dependencies)) {
+  if (NOT_SHARED.includes(name) || name.startsWith('@noble')) continue;
+  const library = require(name);
+  jest.doMock(name, () => library);
+}
+
+// React Native's exports are looked up at each use, which would give a launch its own Platform.
+Object.defineProperty(require('react-native'), 'Platform', { value: Platform });
+
+const foregroundListeners = new Set();
+AppState.addEventListener = (_, listener) => {
+  foregroundListeners.add(listener);
+  return { remove: () => foregroundListeners.delete(listener) };
+};
+
+export async function setAppState(state) {
+  act(() => [...foregroundListeners].forEach((listener) => listener(state)));
+  await settle();
+}
+
+function loadApp(link) {
+  jest.doMock('../../services/syncSupport', () => ({ canSync: Boolean(link) }));
+  if (link) jest.doMock('../../services/localLink', () => ({ localLink: link }));
+  // What the app loads on first use has to be loaded here, while its modules are apart.
+  const { PAGES, SHEETS } = require('../../navigation/routes');
+  for (const routes of [PAGES, SHEETS]) {
+    for (const name of Object.keys(routes)) {
+      const Screen = routes[name]();
+      routes[name] = () => Screen;
+    }
+  }
+  if (link) require('../../store/syncStarter').startSync();
+  return {
+    App: require('../../App').default,
+    ...require('../../store/launch'),
+    ...require('../../store/tasks'),
+  };
+}
+
+export function createDevice({ rows = [], settings, link } = {}) {
+  const own = OWN_PACKAGES.map((name) => {
+    jest.dontMock(name);
+    let standIn;
+    jest.isolateModules(() => (standIn = require(name)));
+    return standIn;
+  });
+  const [{ disk, resetDisk }, { phone: notifications }, { keychain }] = own;
+  resetDisk(storeOf(rows, settings));
+  let running = null;
+
+  const device = {
+    disk,
+    notifications,
+    keychain,
+    storedRows: () => rowsStored((key) => disk.values.get(key)),
+    stored: (title) => device.storedRows().find((row) => row.title === title),
+    record: (key) => JSON.parse(disk.values.get(`quadtasks:${key}`) ?? '{}').value,
+
+    quit() {
+      running?.unmount();
+      running = null;
+    },
+
+    /** Starts the app, after quitting it if it runs. Returns what a user can do with it. */
+    async launch() {
+      device.quit();
+      OWN_PACKAGES.forEach((name, index) => jest.doMock(name, () => own[index]));
+      let app;
+      jest.isolateModules(() => (app = loadApp(link)));
+      await app.openData();
+      running = render(<app.App />);
+      await settle();
+      const screen = running;
+      // The testing library acts on one tree at a time, so each use of an app makes it the one.
+      const get = (user, name) => (setRenderResult(screen), user[name]);
+      return new Proxy({ ...userOf(screen), changeTasks: app.changeTasks, device }, { get });
+    },
+  };
+  return device;
+}
+
+export const launchApp = (options) => createDevice(options).launch();

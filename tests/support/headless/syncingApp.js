@@ -1,0 +1,61 @@
+/** The app without its screens, with the real LocalLink, as a process of its own. */
+import { keychain } from 'expo-secure-store';
+import { traffic } from 'react-native-tcp-socket';
+
+import { offerCode } from '../../../store/pairingOffer';
+import { usePeers } from '../../../store/peers';
+import { enterCode, lookAround, syncNow } from '../../../store/syncPresence';
+import { startSync } from '../../../store/syncStarter';
+import { useSyncStatus } from '../../../store/syncStatus';
+import { editTask } from '../../../store/taskActions';
+import { changeTasks } from '../../../store/tasks';
+import { openData } from '../../../store/launch';
+import { openStores, storedRows } from '../stores';
+import { serve } from './serve';
+
+const when = (test) =>
+  new Promise((resolve) => {
+    const look = (state) => test(state) && (stop(), resolve(state));
+    const stop = useSyncStatus.subscribe(look);
+    look(useSyncStatus.getState());
+  });
+
+const percents = new Set();
+useSyncStatus.subscribe(
+  ({ status }) => status?.phase === 'syncing' && percents.add(status.percent)
+);
+
+serve({
+  async start(rows, { records } = {}) {
+    await openStores(rows);
+    if (records) traffic.chunks = [];
+    startSync();
+    lookAround();
+  },
+
+  showCode() {
+    offerCode();
+    return useSyncStatus.getState().offer.code;
+  },
+
+  async enterCode(code) {
+    const { nearby } = await when((state) => state.nearby.length > 0);
+    return enterCode(nearby[0], code);
+  },
+
+  async syncNow() {
+    await syncNow(usePeers.getState().peers[0].id);
+    return useSyncStatus.getState().status;
+  },
+
+  /** Reading the store again gives new row objects, so no fingerprint is known, as after a launch. */
+  reload: openData,
+  add: (rows) => changeTasks(() => rows),
+  edit: editTask,
+  rows: storedRows,
+  nearbyCount: () => useSyncStatus.getState().nearby.length,
+  percents: () => [...percents],
+  bytesSent: () => traffic.bytes,
+  captured: () => Buffer.concat(traffic.chunks),
+  secret: () => [...keychain.values()][0].value,
+});

@@ -1,0 +1,20 @@
+import { disk, resetDisk } from '@react-native-async-storage/async-storage';
+
+import { openData } from '../../store/launch';
+import { useTaskTable } from '../../store/tasks';
+import { clearToasts } from '../../store/toasts';
+import { rowsStored, storeOf } from './rows';
+
+/** Opens the app's stores, without screens, on a disk that holds `rows`. */
+export async function openStores(rows = [], settings) {
+  clearToasts();
+  resetDisk(storeOf(rows, settings));
+  await openData();
+}
+
+export const storedRows = () => rowsStored((key) => disk.values.get(key));
+
+export const titlesIn = (zone) => useTaskTable.getState().board[zone].map((task) => task.title);
+
+export const idOf = (title) =>
+  [...useTaskTable.getState().tasks.values()].find((task) => task.title === title).id;

@@ -1,0 +1,98 @@
+import { receiveRows } from '../../rules/merge';
+import { notifier } from '../../services/notifier';
+import { runUpkeep } from '../../store/launch';
+import {
+  addTasks,
+  completeTasks,
+  editTask,
+  removeTasks,
+  restoreTasks,
+} from '../../store/taskActions';
+import { changeTasks } from '../../store/tasks';
+import { undoLatest } from '../../store/toasts';
+import { row } from '../support/rows';
+import { NOW } from '../support/showcase';
+import { openStores, storedRows } from '../support/stores';
+
+jest.mock('../../services/notifier', () => ({
+  notifier: require('../support/memoryNotifier').createMemoryNotifier(),
+}));
+
+const inMinutes = (minutes) => new Date(Date.parse(NOW) + minutes * 60_000).toISOString();
+const settle = (ms = 10) => jest.advanceTimersByTimeAsync(ms);
+const scheduled = () => [...notifier.entries.values()].map(({ title, fireAt }) => [title, fireAt]);
+let stop;
+
+async function start(rows) {
+  jest.useFakeTimers({ now: new Date(NOW) });
+  notifier.entries.clear();
+  await openStores(rows);
+  stop = runUpkeep();
+  await settle();
+}
+
+afterEach(() => stop());
+
+test('R2: of 100 reminders the soonest are scheduled, and the rest as room appears', async () => {
+  await start([]);
+  for (let minutes = 100; minutes > 0; minutes--) {
+    await addTasks([{ title: `${minutes}`, reminderAt: inMinutes(minutes) }], 'do');
+    await settle(1);
+  }
+  const minutesScheduled = () =>
+    scheduled()
+      .map(([title]) => Number(title))
+      .sort((a, b) => a - b);
+  const range = (first) => Array.from({ length: 60 }, (_, at) => first + at);
+  expect(minutesScheduled()).toEqual(range(1));
+
+  await settle(60_000);
+  notifier.fire(`task-${storedRows().at(-1).id}`);
+  expect(minutesScheduled()).toEqual(range(2));
+});
+
+test.each([
+  ['undoing its completion', () => undoLatest()],
+  ['restoring it', () => restoreTasks(['A'])],
+  [
+    'receiving it',
+    () =>
+      changeTasks((state) =>
+        receiveRows(state, [row('A', 'do', { reminderAt: inMinutes(5), updatedAt: inMinutes(1) })])
+      ),
+  ],
+])('R3: %s schedules a task’s reminder, once', async (_, bringBack) => {
+  await start([row('A', 'do', { reminderAt: inMinutes(5) })]);
+  await completeTasks(['A']);
+  await settle();
+  expect(scheduled()).toEqual([]);
+  notifier.scheduleCalls = 0;
+  await bringBack();
+  await settle(120_000);
+  expect([scheduled(), notifier.scheduleCalls]).toEqual([[['A', inMinutes(5)]], 1]);
+});
+
+test('a new time or title replaces the notification, and deleting cancels it', async () => {
+  await start([row('A', 'do', { reminderAt: inMinutes(5) })]);
+  await editTask('A', { title: 'B', reminderAt: inMinutes(9) });
+  await settle();
+  expect(scheduled()).toEqual([['B', inMinutes(9)]]);
+  await removeTasks(['A']);
+  await settle();
+  expect(scheduled()).toEqual([]);
+});
+
+test('a reminder that the system delivers late is not cancelled', async () => {
+  await start([row('A', 'do', { reminderAt: inMinutes(1) })]);
+  await settle(5 * 60_000);
+  expect(scheduled()).toHaveLength(1);
+});
+
+test('a launch purges tombstones after 30 days, keeping their id and stamp', async () => {
+  const deletedAt = (days) => ({ deleted: true, updatedAt: inMinutes(-days * 1440) });
+  await start([row('Old', 'do', deletedAt(31)), row('Recent', 'do', deletedAt(29))]);
+  expect(storedRows()).toEqual([
+    { id: 'Old', updatedBy: 'd-seed', ...deletedAt(31) },
+    expect.objectContaining({ title: 'Recent' }),
+  ]);
+});
