@@ -44,10 +44,9 @@ export function useDragGesture(session) {
           travel.set({ x: x - origin.get().x, y: y - origin.get().y });
           scheduleOnRN(move, { x, y });
         })
-        .onEnd(({ x, y }, completed) => {
+        .onEnd((_, completed) => {
           'worklet';
-          if (completed) scheduleOnRN(release, { x, y });
-          else scheduleOnRN(cancel);
+          scheduleOnRN(completed ? release : cancel);
         })
         // A second finger would shift the pan to the midpoint of the two.
         .maxPointers(1);

@@ -24,6 +24,7 @@ function drop(task, zone, place) {
 export function useMatrix(navigation) {
   const enlarged = useBoardView((view) => view.enlarged);
   const isSelecting = useBoardView((view) => view.selection !== null);
+  const isSearchOpen = useBoardView((view) => view.query !== null);
   useBack(enlarged !== null, () => enlargeZone(null));
 
   const actions = useMemo(
@@ -38,5 +39,5 @@ export function useMatrix(navigation) {
     }),
     [navigation]
   );
-  return { actions, selectingIn: isSelecting ? enlarged : null };
+  return { actions, isSearchOpen, selectingIn: isSelecting ? enlarged : null };
 }

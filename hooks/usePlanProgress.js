@@ -1,10 +1,9 @@
-import { useShallow } from 'zustand/react/shallow';
+import { useMemo } from 'react';
 
 import { planProgress } from '../rules/plan';
 import { useClock } from '../store/clock';
-import { useTaskTable } from '../store/tasks';
 
-export function usePlanProgress() {
+export function usePlanProgress(tasks) {
   const today = useClock((clock) => clock.today);
-  return useTaskTable(useShallow((table) => planProgress(table.tasks, today)));
+  return useMemo(() => planProgress(tasks, today), [tasks, today]);
 }

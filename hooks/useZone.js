@@ -1,5 +1,7 @@
 import { useEffect, useMemo, useRef } from 'react';
 
+import { useUnhurried } from './useUnhurried';
+
 import { countPressing } from '../rules/due';
 import { matching } from '../rules/search';
 import { useBoardView } from '../store/boardView';
@@ -8,7 +10,7 @@ import { useTaskTable } from '../store/tasks';
 
 /** A zone's open tasks that match the search. The array is kept while its tasks are the same. */
 export function useZoneTasks(zone) {
-  const tasks = useTaskTable((table) => table.board[zone]);
+  const tasks = useUnhurried(useTaskTable((table) => table.board[zone]));
   const query = useBoardView((view) => view.query?.trim() ?? '');
   return useMemo(() => matching(tasks, query), [tasks, query]);
 }

@@ -10,12 +10,14 @@ import MatrixScreen from '../screens/MatrixScreen';
 import { useLook } from '../theme/look';
 import { HEADING_FONT } from '../theme/tokens';
 import { t } from '../utils/i18n';
-import Scene, { PAGE_PRESENTATION } from './Scene';
+import { whenIdle } from '../utils/whenIdle';
+import Scene, { PLATFORM_PAGE_OPTIONS } from './Scene';
 import { openFromNotifications } from './openFromNotifications';
-import { PAGES, SHEETS } from './routes';
+import { LIKELY_NEXT, PAGES, SHEETS } from './routes';
 
 const Stack = createNativeStackNavigator();
 
+const PRELOAD_AFTER_MS = 400;
 const SHEET_OPTIONS = {
   presentation: 'transparentModal',
   headerShown: false,
@@ -29,6 +31,8 @@ export default function RootStack() {
   const navigation = useNavigationContainerRef();
   const [isReady, setReady] = useState(false);
   useEffect(() => (isReady ? openFromNotifications(navigation) : undefined), [isReady, navigation]);
+
+  useEffect(() => whenIdle(LIKELY_NEXT, PRELOAD_AFTER_MS), []);
 
   const theme = useMemo(() => {
     const { page, text, accent, border } = colors;
@@ -48,7 +52,7 @@ export default function RootStack() {
 
   const pageOptions = ({ route }) => ({
     title: t(`screens.${route.name}`),
-    presentation: PAGE_PRESENTATION,
+    ...PLATFORM_PAGE_OPTIONS,
     animation: motionMs ? 'default' : 'none',
     contentStyle: { backgroundColor: colors.page },
     headerShadowVisible: false,

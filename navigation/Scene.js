@@ -1,4 +1,4 @@
-export const PAGE_PRESENTATION = 'card';
+export const PLATFORM_PAGE_OPTIONS = {};
 
 /** On a phone the native stack covers one screen with the next, and handles Back. */
 export default function Scene({ children }) {

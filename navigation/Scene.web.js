@@ -1,12 +1,16 @@
 import { useNavigationState } from '@react-navigation/native';
 import { useLayoutEffect, useRef } from 'react';
 
+import PageHeader from '../components/ui/PageHeader';
 import { useBack } from '../hooks/useBack';
 import { isSheet } from './routes';
 
-// The default would take covered screens out of the layout, and a FlashList that measures its
-// rows as empty goes on to draw all of them.
-export const PAGE_PRESENTATION = 'transparentModal';
+export const PLATFORM_PAGE_OPTIONS = {
+  // The default would take covered screens out of the layout, and a FlashList that measures its
+  // rows as empty goes on to draw all of them.
+  presentation: 'transparentModal',
+  header: (props) => <PageHeader {...props} />,
+};
 
 /** Does in a browser what the native stack does: hides or locks a covered screen, and takes Back. */
 export default function Scene({ navigation, route, children }) {

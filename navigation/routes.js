@@ -15,4 +15,7 @@ export const SHEETS = {
   moveSelection: () => require('../screens/MoveSelectionScreen').default,
 };
 
+/** Worth loading once the board is up. */
+export const LIKELY_NEXT = [SHEETS.capture, PAGES.task, PAGES.today];
+
 export const isSheet = (name) => name in SHEETS;

@@ -48,6 +48,14 @@
         overflow-wrap: break-word;
         max-width: 100%;
       }
+      /* Containment spares the page a layout each time a list measures its rows. */
+      .scroller {
+        flex: 1;
+        position: relative;
+        overflow: hidden auto;
+        overscroll-behavior: contain;
+        contain: strict;
+      }
       .press {
         user-select: none;
         touch-action: manipulation;

@@ -40,7 +40,9 @@ export const add = (state, drafts, zone, where = TOP) =>
 export function move(state, ids, zone, where = TOP) {
   const tasks = existing(state, ids, isOpen);
   const list = state.board[zone];
-  const staysPut = insertAt(list, tasks, where).every((task, at) => task === list[at]);
+  const staysPut =
+    tasks.every((task) => task.quadrant === zone) &&
+    insertAt(list, tasks, where).every((task, at) => task === list[at]);
   return staysPut ? [] : place(state, tasks, zone, where);
 }
 

@@ -39,6 +39,8 @@ function searchableText(task) {
   return text;
 }
 
+export const prepareSearch = (tasks) => tasks.forEach(searchableText);
+
 export const isSearching = (query) => Boolean(query?.trim());
 
 /** The tasks whose title, notes or delegate hold every word of `query`. */

@@ -39,6 +39,7 @@ export default function CompletedScreen({ navigation, route }) {
       )}
       {shown.length === 0 ? (
         <EmptyState
+          role="group"
           icon="check-circle"
           title={t(`completed.${emptiness}`)}
           hint={t(`completed.${emptiness}Hint`)}

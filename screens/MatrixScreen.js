@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import Board from '../components/matrix/Board';
@@ -14,7 +14,7 @@ import { useLook } from '../theme/look';
 /** Home: the four zones between a header and a toolbar. */
 export default function MatrixScreen({ navigation }) {
   const { isShort, isTablet } = useLook();
-  const { actions, selectingIn } = useMatrix(navigation);
+  const { actions, selectingIn, isSearchOpen } = useMatrix(navigation);
   const { top, bottom, left, right } = useSafeAreaInsets();
   const margin = isTablet ? 16 : 8;
   const padding = {
@@ -23,22 +23,25 @@ export default function MatrixScreen({ navigation }) {
     paddingHorizontal: Math.max(left, right, margin),
   };
 
+  // While searching, all four zones stay above the keyboard.
   return (
-    <View style={[styles.fill, isShort && styles.sideways, padding]}>
-      <View role="main" style={styles.main}>
-        {selectingIn ? <SelectionHeader zone={selectingIn} /> : <BoardHeader />}
-        <BoardNotices onGo={navigation.navigate} />
-        <Board {...actions} />
+    <KeyboardAvoidingView behavior="padding" enabled={isSearchOpen} style={styles.fill}>
+      <View style={[styles.fill, isShort && styles.sideways, padding]}>
+        <View role="main" style={styles.main}>
+          {selectingIn ? <SelectionHeader zone={selectingIn} /> : <BoardHeader />}
+          <BoardNotices onGo={navigation.navigate} />
+          <Board {...actions} />
+        </View>
+        {selectingIn ? (
+          <SelectionToolbar
+            zone={selectingIn}
+            onMove={() => navigation.navigate('moveSelection', { zone: selectingIn })}
+          />
+        ) : (
+          <Toolbar onAdd={actions.onAdd} onGo={navigation.navigate} />
+        )}
       </View>
-      {selectingIn ? (
-        <SelectionToolbar
-          zone={selectingIn}
-          onMove={() => navigation.navigate('moveSelection', { zone: selectingIn })}
-        />
-      ) : (
-        <Toolbar onAdd={actions.onAdd} onGo={navigation.navigate} />
-      )}
-    </View>
+    </KeyboardAvoidingView>
   );
 }
 

@@ -154,9 +154,8 @@ export function createDragSession(name) {
 
   const cancel = () => drag && finish(null);
 
-  function release(point) {
+  function release() {
     if (!drag) return;
-    move(point);
     const { target, moved } = drag;
     const { item } = state.getState().held;
     finish(moved ? target : null);

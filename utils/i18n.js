@@ -12,17 +12,20 @@ i18n.init({
 const PLACEHOLDER = /{{(\w+)}}/g;
 const RIGHT_TO_LEFT_LETTER = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/;
 
-// Without isolation, a Hebrew title would turn the sentence around it.
-const isolate = (text) => (RIGHT_TO_LEFT_LETTER.test(text) ? `\u2068${text}\u2069` : text);
+const [ISOLATE_START, ISOLATE_END, LEFT_TO_RIGHT_MARK] = ['\u2068', '\u2069', '\u200E'];
 
-// A lookup is slow enough to show when every card makes several. Counts vary too much to keep.
+// Without isolation and the mark, a Hebrew title would turn the sentence around it.
+const isolate = (value) =>
+  RIGHT_TO_LEFT_LETTER.test(value) ? ISOLATE_START + value + ISOLATE_END : value;
+
+// A lookup is slow enough to show when every card makes several. English has no plural form
+// beyond those for none, one and many.
 const templates = new Map();
 
 function templateOf(key, count) {
-  const lookUp = () => i18n.t(key, { count, skipInterpolation: true });
-  if (count !== undefined) return lookUp();
-  if (!templates.has(key)) templates.set(key, lookUp());
-  return templates.get(key);
+  const form = `${key} ${Math.min(count, 2)}`;
+  if (!templates.has(form)) templates.set(form, i18n.t(key, { count, skipInterpolation: true }));
+  return templates.get(form);
 }
 
 /**
@@ -31,9 +34,9 @@ function templateOf(key, count) {
  */
 export function t(key, values) {
   const template = templateOf(key, values?.count);
-  return values
-    ? template.replace(PLACEHOLDER, (_, name) => isolate(String(values[name])))
-    : template;
+  if (!values) return template;
+  const text = template.replace(PLACEHOLDER, (_, name) => isolate(values[name]));
+  return text.includes(ISOLATE_START) ? LEFT_TO_RIGHT_MARK + text : text;
 }
 
 export const zoneName = (zone) => t(`zones.${zone}.name`);

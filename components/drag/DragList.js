@@ -1,12 +1,13 @@
 import { createContext, useContext, useEffect, useLayoutEffect, useMemo, useRef } from 'react';
-import { Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import Glide from './Glide';
 import List from '../ui/List';
+import ListScroller from '../ui/ListScroller';
 
 import { useDragSession, useDragState } from '../../hooks/dragContext';
 import { rowShift } from '../../rules/slots';
-import { LISTS_NEED_LOCKING } from '../../services/touchScrolling';
+import { LISTS_NEED_LOCKING } from '../../services/dragInput';
 import { useLook } from '../../theme/look';
 import { RADIUS } from '../../theme/tokens';
 
@@ -60,11 +61,11 @@ function RoomForGap() {
 function Scroller({ children, ...props }) {
   const isLocked = useDragState(({ held }) => LISTS_NEED_LOCKING && held !== null);
   return (
-    <ScrollView {...props} scrollEnabled={!isLocked}>
+    <ListScroller {...props} scrollEnabled={!isLocked}>
       <GapOutline />
       {children}
       <RoomForGap />
-    </ScrollView>
+    </ListScroller>
   );
 }
 
@@ -117,8 +118,7 @@ export default function DragList({ id, data, ink, rowGap, canLift, rangeFor, lis
 }
 
 const styles = StyleSheet.create({
-  // Containment spares a browser from laying out the page each time the list measures its rows.
-  list: { flex: 1, ...Platform.select({ web: { contain: 'strict' } }) },
+  list: { flex: 1 },
   gap: {
     position: 'absolute',
     start: 0,

@@ -8,7 +8,7 @@ import { DragContext, useDragState } from '../../hooks/dragContext';
 import { useBack } from '../../hooks/useBack';
 import { useDragGesture } from '../../hooks/useDragGesture';
 import { onForegroundChange } from '../../services/foreground';
-import { holdScrollingWhile } from '../../services/touchScrolling';
+import { assistDrag } from '../../services/dragInput';
 import { createDragSession } from '../../store/dragSession';
 import { useToasts } from '../../store/toasts';
 
@@ -46,7 +46,7 @@ export default function DragSurface({ name, onDrop, onHold, renderHeld, style, c
   const attach = useCallback(
     (view) => {
       session.setSurface(view);
-      return view ? holdScrollingWhile(view, session.swallowsPresses) : undefined;
+      return view ? assistDrag(view, session) : undefined;
     },
     [session]
   );

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 
 import Button from '../ui/Button';
@@ -9,16 +9,32 @@ import { View } from '../ui/primitives';
 
 import { useBack } from '../../hooks/useBack';
 import { momentOn } from '../../rules/days';
+import { prepareSearch } from '../../rules/search';
 import { dateText } from '../../services/dateText';
 import { setQuery, useBoardView } from '../../store/boardView';
 import { useClock } from '../../store/clock';
+import { useTaskTable } from '../../store/tasks';
 import { t } from '../../utils/i18n';
+import { whenIdle } from '../../utils/whenIdle';
+
+const SLICE = 250;
 
 const closeSearch = () => setQuery(null);
+
+/** Folding every task's text would otherwise fall on the first keystroke. */
+function searchPreparations() {
+  const tasks = [...useTaskTable.getState().tasks.values()].filter((task) => !task.deleted);
+  const slices = Math.ceil(tasks.length / SLICE);
+  return Array.from(
+    { length: slices },
+    (_, at) => () => prepareSearch(tasks.slice(at * SLICE, (at + 1) * SLICE))
+  );
+}
 
 function Search() {
   const query = useBoardView((view) => view.query);
   useBack(true, closeSearch);
+  useEffect(() => whenIdle(searchPreparations(), 0), []);
   return (
     <>
       <SearchField

@@ -14,7 +14,7 @@ export default function SelectionToolbar({ zone, onMove }) {
   const { ids, finishWith } = useSelection(zone);
   const disabled = ids.length === 0;
   return (
-    <ToolbarFrame role="toolbar" aria-label={t('selection.count', { count: ids.length })}>
+    <ToolbarFrame role="region" aria-label={t('selection.count', { count: ids.length })}>
       <ToolbarButton
         testID="move-selected"
         icon="move"

@@ -1,15 +1,16 @@
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 
 import ToolbarButton, { ToolbarFrame } from './ToolbarButton';
 import IconButton from '../ui/IconButton';
 
 import { usePlanProgress } from '../../hooks/usePlanProgress';
+import { useTaskTable } from '../../store/tasks';
 import { useLook } from '../../theme/look';
 import { t } from '../../utils/i18n';
 
 function TodayButton(props) {
-  const progress = usePlanProgress();
+  const progress = usePlanProgress(useDeferredValue(useTaskTable((table) => table.tasks)));
   return (
     <ToolbarButton
       {...props}

@@ -1,5 +1,5 @@
 import { memo, useCallback } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import BoardCard from './BoardCard';
 import DropOutline from './DropOutline';
@@ -49,7 +49,13 @@ function Zone({ zone, density, enlarged = false, onAdd, onOpen, onMenu }) {
 }
 
 const styles = StyleSheet.create({
-  zone: { flex: 1, overflow: 'hidden', borderRadius: RADIUS.panel },
+  // Containment keeps a browser from laying out the whole board when one zone changes.
+  zone: {
+    flex: 1,
+    overflow: 'hidden',
+    borderRadius: RADIUS.panel,
+    ...Platform.select({ web: { contain: 'strict' } }),
+  },
   cards: { flex: 1 },
 });
 

@@ -1,3 +1,5 @@
+import { useDeferredValue, useMemo } from 'react';
+
 import Banner from '../ui/Banner';
 
 import { hasUpcomingReminder } from '../../rules/reminders';
@@ -20,8 +22,10 @@ const Warning = () => (
 function WarningIfNeeded() {
   const instant = useClock((clock) => clock.instant);
   const hasPrompt = usePreferences((preferences) => preferences.planPromptEnabled);
-  const hasReminder = useTaskTable(({ board }) =>
-    Object.values(board).some((tasks) => tasks.some((task) => hasUpcomingReminder(task, instant)))
+  const tasks = useDeferredValue(useTaskTable((table) => table.tasks));
+  const hasReminder = useMemo(
+    () => [...tasks.values()].some((task) => hasUpcomingReminder(task, instant)),
+    [tasks, instant]
   );
   return (hasPrompt || hasReminder) && <Warning />;
 }

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 
 import Banner from '../ui/Banner';
 
@@ -11,7 +11,7 @@ import { t } from '../../utils/i18n';
 
 export default function CarryOverBanner() {
   const today = useClock((clock) => clock.today);
-  const board = useTaskTable((table) => table.board);
+  const board = useDeferredValue(useTaskTable((table) => table.board));
   const dismissedOn = usePreferences((preferences) => preferences.carryOverDismissedOn);
   const tasks = useMemo(() => leftovers(board, today, dismissedOn), [board, today, dismissedOn]);
   if (tasks.length === 0) return null;

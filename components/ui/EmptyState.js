@@ -6,11 +6,14 @@ import { View } from './primitives';
 
 import { useLook } from '../../theme/look';
 
-/** Fills a screen that has nothing to list; `children` say what to do next. */
-export default function EmptyState({ icon, title, hint, children }) {
+/**
+ * Fills a screen that has nothing to list; `children` say what to do next. Inside a
+ * Page, which is already the screen's main part, its `role` is 'group'.
+ */
+export default function EmptyState({ icon, title, hint, children, role = 'main' }) {
   const { colors } = useLook();
   return (
-    <ScrollView contentContainerStyle={styles.content}>
+    <ScrollView role={role} contentContainerStyle={styles.content}>
       <View style={[styles.circle, { backgroundColor: colors.quiet }]}>
         <Icon name={icon} size={40} color="secondary" />
       </View>

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffectEvent, useLayoutEffect } from 'react';
-import { Platform, StyleSheet } from 'react-native';
 
 import Button from './Button';
 
@@ -12,14 +11,9 @@ export default function HeaderButton({ title, color, disabled, testID, onPress }
   useLayoutEffect(() => {
     const props = { title, color, disabled, testID, onPress: () => press() };
     navigation.setOptions({
-      headerRight: () => <Button kind="text" style={styles.button} {...props} />,
+      headerRight: () => <Button kind="text" {...props} />,
     });
   }, [navigation, title, color, disabled, testID]);
   useLayoutEffect(() => () => navigation.setOptions({ headerRight: undefined }), [navigation]);
   return null;
 }
-
-const styles = StyleSheet.create({
-  // Native headers bring their own margin.
-  button: { marginEnd: Platform.select({ web: 8, default: 0 }) },
-});

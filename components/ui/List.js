@@ -1,12 +1,15 @@
 import { FlashList } from '@shopify/flash-list';
 import { Platform } from 'react-native';
 
+import ListScroller from './ListScroller';
+
 // FlashList would otherwise keep a row that arrives at the top out of view.
 const NO_ANCHORING = { disabled: true };
 // A browser draws rows in step with its scrolling, so it needs few in reserve.
 const DRAW_DISTANCE = Platform.select({ web: 50, default: 250 });
 // By default the first screenful is measured two rows at a time.
 const WHOLE_SCREENFUL = { initialDrawBatchSize: 20 };
+const renderScroller = (props) => <ListScroller {...props} />;
 const keyOf = (item) => item.id;
 
 /** A virtualised list of items with ids. */
@@ -17,6 +20,7 @@ export default function List(props) {
       maintainVisibleContentPosition={NO_ANCHORING}
       drawDistance={DRAW_DISTANCE}
       overrideProps={WHOLE_SCREENFUL}
+      renderScrollComponent={renderScroller}
       scrollEventThrottle={16}
       keyboardShouldPersistTaps="handled"
       {...props}

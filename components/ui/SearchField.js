@@ -9,7 +9,7 @@ import { RADIUS, TARGET } from '../../theme/tokens';
 export default function SearchField({ label, style, ...props }) {
   const { colors, type, scheme } = useLook();
   return (
-    <View role="search" style={[styles.field, { backgroundColor: colors.quiet }, style]}>
+    <View style={[styles.field, { backgroundColor: colors.quiet }, style]}>
       <Icon name="search" size={18} color="secondary" style={styles.icon} />
       <TextInput
         testID="search-input"

@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 
 import { pause } from '../support/finger';
 import { dueOn, row, rowsIn } from '../support/rows';

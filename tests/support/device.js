@@ -47,13 +47,14 @@ function loadApp(link) {
   jest.doMock('../../services/syncSupport', () => ({ canSync: Boolean(link) }));
   if (link) jest.doMock('../../services/localLink', () => ({ localLink: link }));
   // What the app loads on first use has to be loaded here, while its modules are apart.
-  const { PAGES, SHEETS } = require('../../navigation/routes');
+  const { LIKELY_NEXT, PAGES, SHEETS } = require('../../navigation/routes');
   for (const routes of [PAGES, SHEETS]) {
     for (const name of Object.keys(routes)) {
       const Screen = routes[name]();
       routes[name] = () => Screen;
     }
   }
+  LIKELY_NEXT.length = 0;
   if (link) require('../../store/syncStarter').startSync();
   return {
     App: require('../../App').default,

@@ -1,5 +1,5 @@
 import { disk } from '@react-native-async-storage/async-storage';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { END, TOP } from '../../rules/ordering';
 import { edgeSpeed, gapTop, rowShift, slotAt } from '../../rules/slots';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { FAULTS, MAX_FRAME_BYTES } from '../../constants/sync';
 import { createFrameReader, frame } from '../../services/framing';

@@ -1,11 +1,12 @@
 export const LISTS_NEED_LOCKING = false;
 
 /**
- * Keeps the browser from taking a touch on `view` for scrolling, a menu or a click while `busy()`.
+ * Keeps the browser from taking a touch on `view` for scrolling, a menu or a click during a drag.
  * The listener has to be there before the touch starts, or the browser ignores it.
  */
-export function holdScrollingWhile(view, busy) {
-  const prevent = (event) => event.cancelable && busy() && event.preventDefault();
+export function assistDrag(view, session) {
+  const prevent = (event) =>
+    event.cancelable && session.swallowsPresses() && event.preventDefault();
   const listen = (target, method) =>
     ['touchmove', 'touchend', 'contextmenu'].forEach((type) =>
       target[method](type, prevent, { passive: false })
@@ -19,11 +20,19 @@ export function holdScrollingWhile(view, busy) {
     listen(touched, 'addEventListener');
   };
 
+  // gesture-handler misses the move that takes the pointer out of the view or back into it.
+  const reportEnd = ({ clientX, clientY }) => {
+    const { left, top } = view.getBoundingClientRect();
+    session.move({ x: clientX - left, y: clientY - top });
+  };
+
   listen(view, 'addEventListener');
+  view.addEventListener('pointerup', reportEnd);
   view.addEventListener('touchstart', follow, { passive: true });
   return () => {
     listen(view, 'removeEventListener');
     listen(touched, 'removeEventListener');
     view.removeEventListener('touchstart', follow);
+    view.removeEventListener('pointerup', reportEnd);
   };
 }
