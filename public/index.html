@@ -56,6 +56,9 @@
         overscroll-behavior: contain;
         contain: strict;
       }
+      .scroller > div {
+        reading-flow: source-order;
+      }
       .press {
         user-select: none;
         touch-action: manipulation;

@@ -14,7 +14,7 @@ export function backupText(tasks) {
 
 function parse(text) {
   try {
-    return JSON.parse(text.replace(/^\uFEFF/, ''));
+    return JSON.parse(text);
   } catch {
     return undefined;
   }

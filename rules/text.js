@@ -10,3 +10,7 @@ export function textFault(field, text) {
   if (field === 'title' && saved === '') return 'required';
   return fitsLimit(saved, TEXT_LIMITS[field]) ? null : 'tooLong';
 }
+
+/** The start of a text that is too long to quote whole. */
+export const excerpt = (text, limit) =>
+  fitsLimit(text, limit) ? text : `${[...text.slice(0, 2 * limit)].slice(0, limit).join('')}…`;

@@ -18,14 +18,14 @@ export async function shareFile(name, text) {
   await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
 }
 
-/** Lets the user pick a file. Resolves to `{ text }`, `{ tooLarge: true }`, or null if cancelled. */
-export async function pickTextFile(maxBytes) {
+/** Lets the user pick a file. Resolves to `{ bytes }`, `{ tooLarge: true }`, or null if cancelled. */
+export async function pickFile(maxBytes) {
   // Mail and cloud drives label JSON in many ways, so every type is allowed.
   const { canceled, assets } = await getDocumentAsync({ copyToCacheDirectory: true });
   if (canceled) return null;
   const copy = new File(assets[0].uri);
   try {
-    return copy.size > maxBytes ? { tooLarge: true } : { text: await copy.text() };
+    return copy.size > maxBytes ? { tooLarge: true } : { bytes: await copy.bytes() };
   } finally {
     copy.delete();
   }

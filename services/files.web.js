@@ -12,9 +12,9 @@ export async function shareFile(name, text) {
   Object.assign(document.createElement('a'), { href: exportUrl, download: name }).click();
 }
 
-export async function pickTextFile(maxBytes) {
+export async function pickFile(maxBytes) {
   const { canceled, assets } = await getDocumentAsync({ base64: false });
   if (canceled) return null;
   const [{ file }] = assets;
-  return file.size > maxBytes ? { tooLarge: true } : { text: await file.text() };
+  return file.size > maxBytes ? { tooLarge: true } : { bytes: await file.arrayBuffer() };
 }

@@ -3,7 +3,7 @@ import { MAX_BACKUP_MB } from '../constants/limits';
 import { absentFrom, backupText, readBackup, restoreRows } from '../rules/backup';
 import { dayOf } from '../rules/days';
 import { confirm } from '../services/confirm';
-import { pickTextFile, shareFile } from '../services/files';
+import { pickFile, shareFile } from '../services/files';
 import { listSetAside, readText } from '../services/storage';
 import { t } from '../utils/i18n';
 import { changeTasks, useTaskTable } from './tasks';
@@ -30,16 +30,27 @@ export const exportSetAside = () =>
     return JSON.stringify(Object.fromEntries(entries), null, 2);
   });
 
+/** Null for another encoding, which would otherwise be restored with its accents garbled. */
+function decode(bytes) {
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch {
+    return null;
+  }
+}
+
 export async function restoreBackup() {
   let file;
   try {
-    file = await pickTextFile(MAX_BACKUP_MB * BYTES_PER_MB);
+    file = await pickFile(MAX_BACKUP_MB * BYTES_PER_MB);
   } catch {
     return failure('cannotRead');
   }
   if (!file) return null;
   if (file.tooLarge) return failure('tooLarge', { limit: MAX_BACKUP_MB });
-  const { rows, fault } = readBackup(file.text);
+  const text = decode(file.bytes);
+  if (text === null) return failure('notUtf8');
+  const { rows, fault } = readBackup(text);
   if (fault) return failure(fault.reason, fault);
 
   const count = absentFrom(useTaskTable.getState().tasks, rows).length;

@@ -1,6 +1,7 @@
 /** What users do to tasks. Each action resolves to whether it was saved. */
 import * as edits from '../rules/edits';
 import { reorderPlan, setPlanned } from '../rules/plan';
+import { excerpt } from '../rules/text';
 import { takeBack } from '../rules/undo';
 import { announce } from '../services/announce';
 import { newTaskId } from '../services/random';
@@ -8,6 +9,13 @@ import { t, zoneName } from '../utils/i18n';
 import { revealCard, revealNewCard } from './boardView';
 import { changeTasks, useTaskTable } from './tasks';
 import { notify } from './toasts';
+
+const QUOTED_LENGTH = 80;
+
+const subjectOf = (tasks) => ({
+  count: tasks.length,
+  title: excerpt(tasks[0].title, QUOTED_LENGTH),
+});
 
 /** Applies `rule` to the tasks with `ids` and offers Undo under the locale key `message`. */
 async function changeWithUndo(ids, rule, message, wording) {
@@ -21,7 +29,7 @@ async function changeWithUndo(ids, rule, message, wording) {
     .filter(({ before, after }) => before !== after);
   // Renumbering can move a card while leaving its own row as it was.
   if (changes.length === 0) changes.push({ before: tasks.get(ids[0]), after: tasks.get(ids[0]) });
-  const subject = { count: changes.length, title: changes[0].before.title };
+  const subject = subjectOf(changes.map(({ before }) => before));
   const withdraw = notify(t(message, { ...subject, ...wording?.() }), () => {
     changeTasks((state) => takeBack(state, { oldBoard: old.board, changes }));
     revealCard(changes[0].before.id);
@@ -37,8 +45,7 @@ export function addTasks(drafts, zone) {
   const identified = drafts.map((draft) => ({ ...draft, id: newTaskId() }));
   const saving = changeTasks((state) => edits.add(state, identified, zone));
   revealNewCard(identified[0].id, zone);
-  const subject = { count: drafts.length, title: drafts[0].title };
-  announce(t('done.added', { ...subject, zone: zoneName(zone) }));
+  announce(t('done.added', { ...subjectOf(drafts), zone: zoneName(zone) }));
   return saving;
 }
 
@@ -90,9 +97,9 @@ export async function duplicateTask(id) {
   const copyId = newTaskId();
   const saved = await changeTasks((state) => edits.duplicate(state, id, copyId));
   if (saved) {
-    const { title, quadrant } = useTaskTable.getState().tasks.get(copyId);
-    revealNewCard(copyId, quadrant);
-    notify(t('done.duplicated', { title }));
+    const copy = useTaskTable.getState().tasks.get(copyId);
+    revealNewCard(copyId, copy.quadrant);
+    notify(t('done.duplicated', subjectOf([copy])));
   }
   return saved;
 }

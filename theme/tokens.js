@@ -24,7 +24,7 @@ export const TYPE = {
   note: { size: 14, line: 19 },
   noteCompact: { size: 13, line: 17, maxScale: 1.5 },
   caption: { size: 12, line: 16 },
-  captionCompact: { size: 11, line: 14, maxScale: 1.5 },
+  captionCompact: { size: 11, line: 14, maxScale: 1.3 },
   tab: { size: 11, line: 14, maxScale: 1.15 },
 };
 

@@ -1,4 +1,5 @@
 import { MAX_PASTED_TASKS, TEXT_LIMITS } from '../constants/limits';
+import { excerpt } from '../rules/text';
 import { t } from './i18n';
 
 const QUOTED_LENGTH = 30;
@@ -13,7 +14,7 @@ export function titlesFaultText(fault) {
     return t('faults.tooManyLines', { limit: MAX_PASTED_TASKS.toLocaleString('en') });
   }
   if (fault?.reason === 'lineTooLong') {
-    const start = [...fault.text.slice(0, 2 * QUOTED_LENGTH)].slice(0, QUOTED_LENGTH).join('');
+    const start = excerpt(fault.text, QUOTED_LENGTH);
     return t('faults.lineTooLong', { line: fault.line, start, limit: TEXT_LIMITS.title });
   }
   return faultText('title', fault?.reason);

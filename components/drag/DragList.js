@@ -32,6 +32,7 @@ function Cell({ index, ...props }) {
   return (
     <Glide
       {...props}
+      index={index}
       hidden={shift === HIDDEN}
       offset={shift === HIDDEN ? 0 : shift}
       glideMs={state.getState().held ? motionMs : 0}

@@ -13,6 +13,7 @@ const sizes = new ResizeObserver((entries) => {
 
 /** The browser animates these styles by itself, which costs less than an animated view a row. */
 export default function Glide({
+  index,
   offset,
   glideMs,
   arrival,
@@ -52,6 +53,8 @@ export default function Glide({
         display: 'flex',
         flexDirection: 'column',
         top: style.top,
+        // Recycling shuffles the rows in the page; this keeps Tab and screen readers in order.
+        readingOrder: String(index),
         width: '100%',
         ...motion,
       }}>

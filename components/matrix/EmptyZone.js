@@ -12,7 +12,7 @@ import { t } from '../../utils/i18n';
 const ICONS = { do: 'zap', schedule: 'calendar', delegate: 'users', eliminate: 'trash-2' };
 
 export default function EmptyZone({ zone, density }) {
-  const { zones, isShort } = useLook();
+  const { zones, isShort, textScale } = useLook();
   const searching = useBoardView((view) => isSearching(view.query));
   const showsGap = useDragState(({ gap }) => gap?.listId === zone);
   if (showsGap) return null;
@@ -24,7 +24,7 @@ export default function EmptyZone({ zone, density }) {
         <Text {...text}>{t('search.noMatch')}</Text>
       ) : (
         <>
-          {!isShort && <Icon name={ICONS[zone]} size={24} color={text.color} />}
+          {!isShort && textScale < 1.3 && <Icon name={ICONS[zone]} size={24} color={text.color} />}
           <Text {...text} strong>
             {t(`zones.${zone}.description`)}
           </Text>

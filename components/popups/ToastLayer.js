@@ -25,7 +25,7 @@ function LatestToast() {
       aria-label={t('common.message')}
       testID="toast"
       style={[styles.toast, { backgroundColor: colors.inverse }]}>
-      <Text variant="note" color="onInverse" numberOfLines={3} style={styles.text}>
+      <Text variant="noteCompact" color="onInverse" style={styles.text}>
         {entry.text}
       </Text>
       {entry.undo && (

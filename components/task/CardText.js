@@ -19,7 +19,7 @@ function Detail({ detail: { key, icon, text, color }, variant }) {
   );
   if (!text) return glyph;
   return (
-    <View style={styles.detail}>
+    <View style={[styles.detail, key === 'due' && styles.wraps]}>
       {glyph}
       <Text
         variant={variant}
@@ -42,7 +42,7 @@ export default function CardText({ task, details, density, inline }) {
       variant={density.title}
       color={isDone ? 'secondary' : 'text'}
       numberOfLines={density.titleLines}
-      style={[inline && styles.inlineTitle, isDone && styles.struck]}>
+      style={[inline ? styles.inlineTitle : styles.title, isDone && styles.struck]}>
       {task.title}
     </Text>
   );
@@ -63,7 +63,9 @@ export default function CardText({ task, details, density, inline }) {
 
 const styles = StyleSheet.create({
   inline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12 },
-  inlineTitle: { flexGrow: 1, flexShrink: 1 },
+  // Beside the checkbox, whichever way the title's own script runs.
+  title: { alignSelf: 'flex-start' },
+  inlineTitle: { flexShrink: 1, marginEnd: 'auto' },
   struck: { textDecorationLine: 'line-through' },
   details: {
     flexDirection: 'row',
@@ -74,5 +76,6 @@ const styles = StyleSheet.create({
     marginTop: 1,
   },
   detail: { flexDirection: 'row', alignItems: 'center', gap: 3, maxWidth: '100%' },
+  wraps: { flexWrap: 'wrap' },
   shrinks: { flexShrink: 1 },
 });

@@ -23,7 +23,7 @@ export default function Field({ label, labelHidden, error, lines, onSubmit, ...p
   return (
     <View style={styles.field}>
       {!labelHidden && (
-        <Text aria-hidden variant="label" color="secondary">
+        <Text aria-hidden variant="label" color="secondary" style={styles.label}>
           {label}
         </Text>
       )}
@@ -60,6 +60,7 @@ export default function Field({ label, labelHidden, error, lines, onSubmit, ...p
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
+  label: { alignSelf: 'flex-start' },
   input: {
     paddingHorizontal: 14,
     paddingTop: PADDING,

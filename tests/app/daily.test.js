@@ -169,6 +169,7 @@ test('export, erase and restore gives back every field of 5,000 tasks', async ()
 
 test.each([
   [Buffer.from('title,due\nEssay,Friday'), /not a backup: it isn’t JSON/],
+  [Buffer.from(JSON.stringify({ format: 1, tasks: [row('Café')] }), 'latin1'), /save it as UTF-8/],
   [Buffer.from('{"todos":[]}'), /not a backup from this app/],
   [Buffer.from('{"format":2,"tasks":[]}'), /newer format/],
   [{ length: 200 * 1024 * 1024 + 1 }, /up to 200 MB/],

@@ -207,6 +207,20 @@ test('M8: a keyboard opens, reorders, moves and completes cards', async ({ app, 
   await expect(control('C')).toBeFocused();
 });
 
+test('Tab follows the order on screen after rows have been recycled', async ({ app, page }) => {
+  await app.open(rowsIn('do', 'A', 'B'));
+  await app.add('New');
+  await app.shown('add-do').focus();
+  for (const name of ['New', 'Complete New', 'A']) {
+    await page.keyboard.press('Tab');
+    await expect(
+      page
+        .getByRole('button', { name, exact: true })
+        .or(page.getByRole('checkbox', { name, exact: true }))
+    ).toBeFocused();
+  }
+});
+
 test('M10: titles show as typed, in their own direction, toasts too', async ({ app, page }) => {
   await app.open();
   for (const title of ['לקנות חלב!', '会議の準備 📚', '<b>x</b> {{n}} $t(a)']) {

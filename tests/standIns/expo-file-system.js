@@ -35,8 +35,7 @@ export class File extends Entry {
     entries.set(this.uri, Buffer.from(text));
   }
 
-  // Unlike a browser's, it keeps a byte-order mark.
-  async text() {
-    return entries.get(this.uri).toString();
+  async bytes() {
+    return new Uint8Array(entries.get(this.uri));
   }
 }
