@@ -11,7 +11,7 @@ import { dueDayOf, dueFields } from './due';
 import { isPlannedOn, planFields } from './plan';
 import { textFault } from './text';
 
-export const MORNING = '09:00';
+const MORNING = '09:00';
 const MINUTE_MS = 60_000;
 
 const storedValues = (task, today) => ({

@@ -38,7 +38,7 @@ export function dueState({ dueDate, dueAt }, clock) {
   return dueAt <= clock.soonInstant ? 'soon' : 'later';
 }
 
-export function isPressing(task, clock) {
+function isPressing(task, clock) {
   const state = dueState(task, clock);
   return state === 'overdue' || state === 'soon';
 }
