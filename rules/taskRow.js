@@ -99,6 +99,10 @@ export function readTaskRow(raw) {
       row[field] = new Date(row[field]).toJSON() ?? row[field];
     }
   }
+  // The limits leave out surrounding spaces, so a stored text must not keep any.
+  for (const field of ['title', 'delegatedTo']) {
+    if (isString(row[field])) row[field] = row[field].trim();
+  }
   const fault = faultyField(row);
   if (fault) return { fault };
 

@@ -25,7 +25,14 @@ export const loadTables = (tableLoaders) =>
     return runLoaders();
   });
 
-const catchUp = () => takeOutsideChange() && runLoaders();
+let isBehind = false;
+
+/** Until another tab's change has been read, no write goes ahead. */
+async function catchUp() {
+  isBehind = takeOutsideChange() || isBehind;
+  if (isBehind) await runLoaders();
+  isBehind = false;
+}
 
 /** A table that fails to reload here fails again, with a message, at the next write. */
 export const followOtherWindows = () => onOutsideChange(() => inTurn(catchUp).catch(() => {}));

@@ -39,6 +39,19 @@ test('a tab that slept through a change still overwrites nothing', async ({ app,
     .toMatchObject([{ notes: 'Kept', status: 'done' }, { title: 'B' }]);
 });
 
+test('a tab never writes over what a newer version stored', async ({ app, page }) => {
+  await app.open(rowsIn('do', 'A'));
+  await page.evaluate(() => {
+    localStorage.setItem('quadtasks:tasks', '{"format":2}');
+    localStorage.setItem('quadtasks-last-write', 'another tab');
+  });
+  for (let attempt = 0; attempt < 2; attempt++) {
+    await app.tick('A');
+    await expect(app.shown('toast')).toContainText('Couldn’t save');
+  }
+  expect(await page.evaluate(() => localStorage.getItem('quadtasks:tasks'))).toBe('{"format":2}');
+});
+
 test('a full store rolls a change back, with a toast', async ({ app, page }) => {
   await app.open(rowsIn('do', 'A'));
   await page.evaluate(() => {

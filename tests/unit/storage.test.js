@@ -156,6 +156,7 @@ test('a backup needs only the specified fields, with times in any ISO form', () 
   expect(read(plain).rows).toEqual([
     { ...plain, dueDate, archived, dueAt: '2027-03-01T08:00:00.000Z' },
   ]);
+  expect(read({ ...plain, title: ' A\r\n' }).rows[0].title).toBe('A');
   for (const dueAt of ['2027-02-30T09:00:00Z', '2027-03-01 09:00', 5]) {
     expect(read({ ...plain, dueAt }).fault).toEqual({
       reason: 'badRow',
