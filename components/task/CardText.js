@@ -35,6 +35,7 @@ function Detail({ detail: { key, icon, text, color }, variant }) {
 
 /** A task's title and details; side by side when `inline`. */
 export default function CardText({ task, details, density, inline }) {
+  const { isRtl } = useLook();
   const isDone = task.status === 'done';
   const title = (
     <Text
@@ -42,7 +43,10 @@ export default function CardText({ task, details, density, inline }) {
       variant={density.title}
       color={isDone ? 'secondary' : 'text'}
       numberOfLines={density.titleLines}
-      style={[inline ? styles.inlineTitle : styles.title, isDone && styles.struck]}>
+      style={[
+        inline ? styles.inlineTitle : isRtl && styles.besideCheckbox,
+        isDone && styles.struck,
+      ]}>
       {task.title}
     </Text>
   );
@@ -63,8 +67,7 @@ export default function CardText({ task, details, density, inline }) {
 
 const styles = StyleSheet.create({
   inline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12 },
-  // Beside the checkbox, whichever way the title's own script runs.
-  title: { alignSelf: 'flex-start' },
+  besideCheckbox: { alignSelf: 'flex-start' },
   inlineTitle: { flexShrink: 1, marginEnd: 'auto' },
   struck: { textDecorationLine: 'line-through' },
   details: {

@@ -1,9 +1,10 @@
 import { act } from '@testing-library/react-native';
+import { startedActivities } from 'expo-intent-launcher';
 import { Platform } from 'react-native';
 
 import { createDevice, launchApp, setAppState } from '../support/device';
 import { row, rowsIn } from '../support/rows';
-import { settle } from '../support/user';
+import { alertsShown, answerAlert, settle } from '../support/user';
 
 const IN_A_MINUTE = new Date('2027-01-06T10:01:30Z');
 const HIDDEN_TOO = { includeHiddenElements: true };
@@ -124,19 +125,27 @@ test('the daily prompt repeats at its time, opens Today, and stops when turned o
   expect(pendingOf(app.device)).toEqual([]);
 });
 
-test('Android 12 and later leads to the exact alarm permission, and iOS has none', async () => {
-  const version = jest.spyOn(Platform, 'Version', 'get').mockReturnValue(34);
-  const launchActivity = jest.fn(async () => {});
-  const launcher = require('expo-intent-launcher');
-  jest.doMock('expo-intent-launcher', () => ({ ...launcher, startActivityAsync: launchActivity }));
-  const app = await launchApp();
+test('Android 12 leads to the exact alarm permission at the first reminder and from Settings', async () => {
+  const version = jest.spyOn(Platform, 'Version', 'get').mockReturnValue(31);
+  const app = await launchApp({ rows: rowsIn('do', 'A', 'B') });
+  version.mockRestore();
+  for (const id of ['A', 'B']) await setReminder(app, id, IN_A_MINUTE);
   await app.tap('open-settings');
-  const link = app.queryByText('Alarms & reminders');
-  if (link) await app.tap(link);
-  const expected = [
+  if (Platform.OS === 'ios') {
+    expect([alertsShown(), app.queryByText('Alarms & reminders')]).toEqual([[], null]);
+    return;
+  }
+
+  expect(alertsShown()).toEqual(['Get reminders on time?']);
+  await answerAlert('Open settings');
+  await app.tap(app.getByText('Alarms & reminders'));
+  const page = [
     'android.settings.REQUEST_SCHEDULE_EXACT_ALARM',
     { data: 'package:app.quadtasks.matrix' },
   ];
-  expect(launchActivity.mock.calls).toEqual(Platform.OS === 'android' ? [expected] : []);
-  version.mockRestore();
+  expect(startedActivities).toEqual([page, page]);
+
+  app.device.notifications.scheduleCalls = 0;
+  await setAppState('active');
+  expect(app.device.notifications.scheduleCalls).toBe(2);
 });

@@ -83,7 +83,7 @@ export function userOf(screen) {
     async pick(testID, moment) {
       if (Platform.OS === 'ios') return fire(testID, 'valueChange', {}, moment);
       await user.tap(testID);
-      act(() => DateTimePickerAndroid.dialog.onValueChange({}, moment));
+      act(() => void DateTimePickerAndroid.dialog.onValueChange({}, moment));
       await settle();
     },
 
