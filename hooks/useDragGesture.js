@@ -4,6 +4,7 @@ import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { contains } from '../rules/slots';
+import { MAY_HAVE_MOUSE } from '../services/dragInput';
 
 const HOLD_MS = 250;
 const MOUSE_TRAVEL = 6;
@@ -51,10 +52,8 @@ export function useDragGesture(session) {
         // A second finger would shift the pan to the midpoint of the two.
         .maxPointers(1);
 
-    return Gesture.Race(
-      pan(false).activateAfterLongPress(HOLD_MS).withTestId(`${session.name}-drag`),
-      pan(true).minDistance(MOUSE_TRAVEL)
-    );
+    const hold = pan(false).activateAfterLongPress(HOLD_MS).withTestId(`${session.name}-drag`);
+    return MAY_HAVE_MOUSE ? Gesture.Race(hold, pan(true).minDistance(MOUSE_TRAVEL)) : hold;
   }, [session, origin, travel, grabAreas]);
 
   return { gesture, travel, grabAreas };

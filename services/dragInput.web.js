@@ -1,5 +1,8 @@
 export const LISTS_NEED_LOCKING = false;
 
+// In a browser each recogniser measures the view on every move, even after it has failed.
+export const MAY_HAVE_MOUSE = !matchMedia('(any-pointer: coarse) and (any-hover: none)').matches;
+
 /**
  * Keeps the browser from taking a touch on `view` for scrolling, a menu or a click during a drag.
  * The listener has to be there before the touch starts, or the browser ignores it.
