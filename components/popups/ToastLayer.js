@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useMemo } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
@@ -13,6 +13,8 @@ import { RADIUS, TOOLBAR_HEIGHT, ZONE_CHIP_HEIGHT } from '../../theme/tokens';
 import { t } from '../../utils/i18n';
 
 const MARGIN = 14;
+// Sliding in would carry a toast across the toolbar, where it would take a tap meant for that.
+const NO_SLIDE = { type: 'timing', duration: 0 };
 
 // The library has no queue and leaves hidden toasts mounted, so the content comes from the store.
 function LatestToast() {
@@ -48,7 +50,7 @@ const layers = new Set();
 
 /** Shows the latest toast, clear of the toolbar, an enlarged zone's chips and any sheet. */
 export default function ToastLayer() {
-  const { isShort, motionMs } = useLook();
+  const { isShort } = useLook();
   const insets = useSafeAreaInsets();
   // Deferred, so that the change which a toast reports is drawn first.
   const hasToast = useDeferredValue(useToasts((state) => state.entries.length > 0));
@@ -71,8 +73,7 @@ export default function ToastLayer() {
     };
   }, [hasToast, position, topOffset, bottomOffset]);
 
-  const animation = useMemo(() => ({ type: 'timing', duration: motionMs }), [motionMs]);
-  return <Toast config={LAYOUTS} animationConfig={animation} swipeable={false} />;
+  return <Toast config={LAYOUTS} animationConfig={NO_SLIDE} swipeable={false} />;
 }
 
 const styles = StyleSheet.create({
