@@ -3,18 +3,22 @@ import { useMemo } from 'react';
 import { useBack } from './useBack';
 
 import { TOP } from '../rules/ordering';
-import { enlargeZone, revealCard, toggleSelected, useBoardView } from '../store/boardView';
+import {
+  cardsOnShow,
+  enlargeZone,
+  revealCard,
+  toggleSelected,
+  useBoardView,
+} from '../store/boardView';
 import { moveTasks } from '../store/taskActions';
-import { useTaskTable } from '../store/tasks';
 
 /** A selected card that is dropped on another zone takes the rest of the selection with it. */
 function drop(task, zone, place) {
   const { selection } = useBoardView.getState();
   const takesSelection = selection?.has(task.id) && zone !== task.quadrant;
   const ids = takesSelection
-    ? useTaskTable
-        .getState()
-        .board[task.quadrant].map(({ id }) => id)
+    ? cardsOnShow(task.quadrant)
+        .map(({ id }) => id)
         .filter((id) => selection.has(id))
     : [task.id];
   moveTasks(ids, zone, place);

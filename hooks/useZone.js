@@ -4,7 +4,7 @@ import { useUnhurried } from './useUnhurried';
 
 import { countPressing } from '../rules/due';
 import { matching } from '../rules/search';
-import { useBoardView } from '../store/boardView';
+import { cardsOnShow, useBoardView } from '../store/boardView';
 import { useClock } from '../store/clock';
 import { useTaskTable } from '../store/tasks';
 
@@ -39,7 +39,7 @@ export function useFollowingList(zone) {
         if (view.reveal === previous.reveal) return;
         // By the next frame the list has laid out the change that came with the request.
         requestAnimationFrame(() => {
-          const shown = matching(useTaskTable.getState().board[zone], view.query);
+          const shown = cardsOnShow(zone);
           const index = shown.findIndex((task) => task.id === view.reveal.id);
           if (index >= 0 && listRef.current) scrollIntoView(listRef.current, index);
         });

@@ -1,5 +1,8 @@
 import { create } from 'zustand';
 
+import { matching } from '../rules/search';
+import { useTaskTable } from './tasks';
+
 /**
  * How the matrix is being looked at: the enlarged zone, the search text, the selected ids (each
  * null when off), the latest request to scroll a card into view, and the card that should take
@@ -12,6 +15,10 @@ export const useBoardView = create(() => ({
   reveal: null,
   focusId: null,
 }));
+
+/** A zone's cards that the search leaves on show. */
+export const cardsOnShow = (zone) =>
+  matching(useTaskTable.getState().board[zone], useBoardView.getState().query);
 
 export const enlargeZone = (enlarged) => useBoardView.setState({ enlarged, selection: null });
 

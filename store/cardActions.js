@@ -1,21 +1,16 @@
 /** Everything that can be done to a card without dragging it, for menus, keys and screen readers. */
 import { TOP } from '../rules/ordering';
 import { isPlannedOn } from '../rules/plan';
-import { matching } from '../rules/search';
 import { ZONES } from '../rules/zones';
 import { announce } from '../services/announce';
 import { t, zoneName } from '../utils/i18n';
-import { revealCard, useBoardView } from './boardView';
+import { cardsOnShow, revealCard } from './boardView';
 import { useClock } from './clock';
 import { archiveTasks, completeTasks, moveTasks, planTasks, removeTasks } from './taskActions';
-import { useTaskTable } from './tasks';
 
 /** The card `steps` below this one (above, if negative) among those on show. */
 export function cardBeside(task, steps) {
-  const shown = matching(
-    useTaskTable.getState().board[task.quadrant],
-    useBoardView.getState().query
-  );
+  const shown = cardsOnShow(task.quadrant);
   return shown[shown.findIndex((other) => other.id === task.id) + steps];
 }
 

@@ -45,6 +45,19 @@ test('selected cards are moved, completed, archived or deleted together, with Un
   }
 });
 
+test('dragging one card of a selection takes the others on show', async ({ app, page }) => {
+  await app.open(rowsIn('do', 'Milk', 'More milk', 'Tea'));
+  await app.tap('header-do');
+  await app.tap('open-search');
+  await app.shown('search-input').fill('milk');
+  await app.tap('select');
+  await app.tap('select-all');
+  await expect(page.getByText('2 selected')).toBeVisible();
+  await app.finger.drag(await app.on('card-Milk'), await app.on('zone-schedule'));
+  await expect.poll(() => app.storedOrder('schedule')).toEqual(['Milk', 'More milk']);
+  expect(await app.storedOrder('do')).toEqual(['Tea']);
+});
+
 test('a hold released in place offers every move', async ({ app }) => {
   await app.open(rowsIn('do', 'A', 'B', 'C'));
   for (const [action, order] of [
