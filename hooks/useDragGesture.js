@@ -1,10 +1,9 @@
 import { useMemo } from 'react';
 import { Gesture, PointerType } from 'react-native-gesture-handler';
-import { useSharedValue } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
 
 import { contains } from '../rules/slots';
 import { MAY_HAVE_MOUSE } from '../services/dragInput';
+import { scheduleOnRN, useSharedValue } from '../services/uiThread';
 
 const HOLD_MS = 250;
 const MOUSE_TRAVEL = 6;

@@ -69,6 +69,14 @@
       .press:enabled:active {
         opacity: 0.55;
       }
+      .lifted {
+        animation-name: lift;
+      }
+      @keyframes lift {
+        from {
+          scale: 1;
+        }
+      }
       textarea {
         field-sizing: content;
       }
@@ -95,5 +103,9 @@
     <noscript>This app needs JavaScript.</noscript>
     <div id="root"></div>
     <div id="announcer" aria-live="polite"></div>
+    <script>
+      // The first date format loads the locale's data; that can happen while the app downloads.
+      setTimeout(() => new Intl.DateTimeFormat(undefined, { month: 'short' }).format());
+    </script>
   </body>
 </html>

@@ -8,8 +8,12 @@ export const MAY_HAVE_MOUSE = !matchMedia('(any-pointer: coarse) and (any-hover:
  * The listener has to be there before the touch starts, or the browser ignores it.
  */
 export function assistDrag(view, session) {
-  const prevent = (event) =>
-    event.cancelable && session.swallowsPresses() && event.preventDefault();
+  function prevent(event) {
+    if (!session.swallowsPresses()) return;
+    if (event.cancelable) event.preventDefault();
+    // Spares each frame of a drag the page's other touch listeners.
+    if (event.type === 'touchmove') event.stopPropagation();
+  }
   const listen = (target, method) =>
     ['touchmove', 'touchend', 'contextmenu'].forEach((type) =>
       target[method](type, prevent, { passive: false })

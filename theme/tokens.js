@@ -4,6 +4,7 @@ export const PAGE_WIDTH = 680;
 export const TOOLBAR_HEIGHT = 60;
 export const ZONE_CHIP_HEIGHT = 52;
 export const MOTION_MS = 140;
+export const LIFTED_SCALE = 1.03;
 
 export const RADIUS = { card: 12, control: 14, panel: 16, pill: 22, sheet: 28 };
 
