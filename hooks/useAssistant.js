@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
 
+import { useScreenTasks } from './useScreenTasks';
 import { useTicks } from './useTicks';
 
 import { suggestDrops, suggestPlan, suggestZone, taskTitled } from '../rules/assistant';
@@ -33,7 +34,7 @@ export function useAssistant() {
   const [error, setError] = useState(null);
   const [reply, setReply] = useState(null);
   const { ticked, toggle, reset } = useTicks([]);
-  const tasks = useTaskTable((table) => table.tasks);
+  const tasks = useScreenTasks((table) => table.tasks);
 
   const listed = useMemo(() => {
     if (!reply || reply.kind === 'quadrant' || reply.applied) return [];

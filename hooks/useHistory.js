@@ -1,19 +1,20 @@
 import { useCallback, useMemo, useState } from 'react';
 
+import { useScreenTasks } from './useScreenTasks';
+
 import { finishedTasks, unarchived } from '../rules/history';
 import { matching } from '../rules/search';
 import { confirm } from '../services/confirm';
 import { useClock } from '../store/clock';
 import { usePreferences } from '../store/preferences';
 import { removeTasks } from '../store/taskActions';
-import { useTaskTable } from '../store/tasks';
 import { t } from '../utils/i18n';
 
 export function useHistory(initialQuery) {
   const [query, setQuery] = useState(initialQuery ?? '');
   // The matrix's search counted the archived matches too.
   const [showsArchived, setShowsArchived] = useState(initialQuery !== undefined);
-  const tasks = useTaskTable((table) => table.tasks);
+  const tasks = useScreenTasks((table) => table.tasks);
   const days = usePreferences((preferences) => preferences.autoArchiveDays);
   const now = useClock((clock) => clock.now);
 

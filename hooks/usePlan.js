@@ -1,5 +1,7 @@
 import { useCallback, useMemo } from 'react';
 
+import { useScreenTasks } from './useScreenTasks';
+
 import { planOn } from '../rules/plan';
 import { ZONES } from '../rules/zones';
 import { announce } from '../services/announce';
@@ -15,7 +17,7 @@ const HEADINGS = Object.fromEntries(
 /** Today's plan as one list of headings and tasks, and the rows that each task may move among. */
 export function usePlanRows() {
   const today = useClock((clock) => clock.today);
-  const tasks = useTaskTable((table) => table.tasks);
+  const tasks = useScreenTasks((table) => table.tasks);
   const plan = useMemo(() => planOn(tasks, today), [tasks, today]);
   const rows = useMemo(
     () => ZONES.flatMap((zone) => (plan[zone].length > 0 ? [HEADINGS[zone], ...plan[zone]] : [])),

@@ -1,8 +1,9 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useDeferredValue } from 'react';
+import { useCallback, useSyncExternalStore } from 'react';
 
-/** `value`, except that a covered screen gets it only after the screen in front has been drawn. */
-export function useUnhurried(value) {
-  const deferred = useDeferredValue(value);
-  return useIsFocused() ? value : deferred;
+import { afterPaint } from '../utils/afterPaint';
+
+/** A part of `store` that follows a frame behind, so that what the user acted on is drawn first. */
+export function useUnhurried(store, selector) {
+  const subscribe = useCallback((notify) => store.subscribe(() => afterPaint(notify)), [store]);
+  return useSyncExternalStore(subscribe, () => selector(store.getState()));
 }

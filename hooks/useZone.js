@@ -1,16 +1,15 @@
 import { useEffect, useMemo, useRef } from 'react';
 
-import { useUnhurried } from './useUnhurried';
+import { useScreenTasks } from './useScreenTasks';
 
 import { countPressing } from '../rules/due';
 import { matching } from '../rules/search';
 import { cardsOnShow, useBoardView } from '../store/boardView';
 import { useClock } from '../store/clock';
-import { useTaskTable } from '../store/tasks';
 
 /** A zone's open tasks that match the search. The array is kept while its tasks are the same. */
 export function useZoneTasks(zone) {
-  const tasks = useUnhurried(useTaskTable((table) => table.board[zone]));
+  const tasks = useScreenTasks((table) => table.board[zone]);
   const query = useBoardView((view) => view.query?.trim() ?? '');
   return useMemo(() => matching(tasks, query), [tasks, query]);
 }

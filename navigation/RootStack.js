@@ -4,7 +4,7 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 
 import MatrixScreen from '../screens/MatrixScreen';
 import { useLook } from '../theme/look';
@@ -29,9 +29,8 @@ const inScene = (props) => <Scene {...props} />;
 export default function RootStack() {
   const { colors, scheme, isRtl, motionMs } = useLook();
   const navigation = useNavigationContainerRef();
-  const [isReady, setReady] = useState(false);
-  useEffect(() => (isReady ? openFromNotifications(navigation) : undefined), [isReady, navigation]);
-
+  const stopOpening = useRef(null);
+  useEffect(() => () => stopOpening.current?.(), []);
   useEffect(() => whenIdle(LIKELY_NEXT, PRELOAD_AFTER_MS), []);
 
   const theme = useMemo(() => {
@@ -67,7 +66,7 @@ export default function RootStack() {
       theme={theme}
       direction={isRtl ? 'rtl' : 'ltr'}
       documentTitle={{ enabled: false }}
-      onReady={() => setReady(true)}>
+      onReady={() => void (stopOpening.current = openFromNotifications(navigation))}>
       <Stack.Navigator screenLayout={inScene}>
         <Stack.Screen
           name="matrix"

@@ -3,6 +3,7 @@ import { useLayoutEffect, useRef } from 'react';
 
 import PageHeader from '../components/ui/PageHeader';
 import { useBack } from '../hooks/useBack';
+import { afterPaint } from '../utils/afterPaint';
 import { isSheet } from './routes';
 
 export const PLATFORM_PAGE_OPTIONS = {
@@ -35,18 +36,11 @@ export default function Scene({ navigation, route, children }) {
     if (!scene) return undefined;
     if (cover !== 'page') scene.style.visibility = '';
     // Hiding or locking restyles the whole screen, which can wait until its cover has been drawn.
-    let timer;
-    const frame = requestAnimationFrame(() => {
-      timer = setTimeout(() => {
-        if (cover === 'page') scene.style.visibility = 'hidden';
-        scene.inert = cover === 'sheet';
-        if (!cover) keyboardFocus.current?.focus({ preventScroll: true });
-      });
+    return afterPaint(() => {
+      if (cover === 'page') scene.style.visibility = 'hidden';
+      scene.inert = cover === 'sheet';
+      if (!cover) keyboardFocus.current?.focus({ preventScroll: true });
     });
-    return () => {
-      cancelAnimationFrame(frame);
-      clearTimeout(timer);
-    };
   }, [cover]);
 
   return (

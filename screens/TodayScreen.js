@@ -9,12 +9,12 @@ import Meter from '../components/ui/Meter';
 import Page from '../components/ui/Page';
 
 import { usePlanProgress } from '../hooks/usePlanProgress';
-import { useTaskTable } from '../store/tasks';
+import { useScreenTasks } from '../hooks/useScreenTasks';
 import { t } from '../utils/i18n';
 
 /** Today's plan and how far along it is. */
 export default function TodayScreen({ navigation }) {
-  const { done, total } = usePlanProgress(useTaskTable((table) => table.tasks));
+  const { done, total } = usePlanProgress(useScreenTasks((table) => table.tasks));
   const openTask = useCallback(({ id }) => navigation.navigate('task', { id }), [navigation]);
   const openPicker = useCallback(() => navigation.navigate('planner'), [navigation]);
   const planButton = { testID: 'plan-day', title: t('today.plan'), onPress: openPicker };

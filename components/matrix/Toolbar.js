@@ -1,16 +1,17 @@
-import { memo, useDeferredValue } from 'react';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import ToolbarButton, { ToolbarFrame } from './ToolbarButton';
 import IconButton from '../ui/IconButton';
 
 import { usePlanProgress } from '../../hooks/usePlanProgress';
+import { useUnhurried } from '../../hooks/useUnhurried';
 import { useTaskTable } from '../../store/tasks';
 import { useLook } from '../../theme/look';
 import { t } from '../../utils/i18n';
 
 function TodayButton(props) {
-  const progress = usePlanProgress(useDeferredValue(useTaskTable((table) => table.tasks)));
+  const progress = usePlanProgress(useUnhurried(useTaskTable, (table) => table.tasks));
   return (
     <ToolbarButton
       {...props}

@@ -1,11 +1,13 @@
-import { useDeferredValue, useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
 import Button from '../ui/Button';
 import Text from '../ui/Text';
+import { View } from '../ui/primitives';
 
+import { useUnhurried } from '../../hooks/useUnhurried';
 import { useBoardView } from '../../store/boardView';
 import { entryOnScreen, undoLatest, useToasts } from '../../store/toasts';
 import { useLook } from '../../theme/look';
@@ -19,7 +21,7 @@ const NO_SLIDE = { type: 'timing', duration: 0 };
 // The library has no queue and leaves hidden toasts mounted, so the content comes from the store.
 function LatestToast() {
   const { colors } = useLook();
-  const entry = useDeferredValue(useToasts(entryOnScreen));
+  const entry = useUnhurried(useToasts, entryOnScreen);
   if (!entry) return null;
   return (
     <View
@@ -52,19 +54,16 @@ const layers = new Set();
 export default function ToastLayer() {
   const { isShort } = useLook();
   const insets = useSafeAreaInsets();
-  // Deferred, so that the change which a toast reports is drawn first.
-  const hasToast = useDeferredValue(useToasts((state) => state.entries.length > 0));
-  const position = useToasts((state) => (state.openSheets > 0 ? 'top' : 'bottom'));
-  const hasChips = useBoardView((view) => view.enlarged !== null);
+  const hasToast = useUnhurried(useToasts, (state) => state.entries.length > 0);
+  const position = useUnhurried(useToasts, (state) => (state.openSheets > 0 ? 'top' : 'bottom'));
+  const hasChips = useUnhurried(useBoardView, (view) => view.enlarged !== null);
   const bottomOffset =
     insets.bottom + MARGIN + (isShort ? 0 : TOOLBAR_HEIGHT) + (hasChips ? ZONE_CHIP_HEIGHT + 6 : 0);
   const topOffset = insets.top + MARGIN;
 
   useEffect(() => {
     const show = () =>
-      hasToast
-        ? Toast.show({ type: 'latest', autoHide: false, position, topOffset, bottomOffset })
-        : Toast.hide();
+      hasToast ? Toast.show({ autoHide: false, position, topOffset, bottomOffset }) : Toast.hide();
     show();
     layers.add(show);
     return () => {
@@ -73,7 +72,7 @@ export default function ToastLayer() {
     };
   }, [hasToast, position, topOffset, bottomOffset]);
 
-  return <Toast config={LAYOUTS} animationConfig={NO_SLIDE} swipeable={false} />;
+  return <Toast type="latest" config={LAYOUTS} animationConfig={NO_SLIDE} swipeable={false} />;
 }
 
 const styles = StyleSheet.create({

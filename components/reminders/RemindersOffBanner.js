@@ -1,7 +1,8 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 
 import Banner from '../ui/Banner';
 
+import { useUnhurried } from '../../hooks/useUnhurried';
 import { hasUpcomingReminder } from '../../rules/reminders';
 import { useClock } from '../../store/clock';
 import { usePreferences } from '../../store/preferences';
@@ -22,7 +23,7 @@ const Warning = () => (
 function WarningIfNeeded() {
   const instant = useClock((clock) => clock.instant);
   const hasPrompt = usePreferences((preferences) => preferences.planPromptEnabled);
-  const tasks = useDeferredValue(useTaskTable((table) => table.tasks));
+  const tasks = useUnhurried(useTaskTable, (table) => table.tasks);
   const hasReminder = useMemo(
     () => [...tasks.values()].some((task) => hasUpcomingReminder(task, instant)),
     [tasks, instant]

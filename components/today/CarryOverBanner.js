@@ -1,7 +1,8 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 
 import Banner from '../ui/Banner';
 
+import { useUnhurried } from '../../hooks/useUnhurried';
 import { leftovers } from '../../rules/plan';
 import { useClock } from '../../store/clock';
 import { savePreferences, usePreferences } from '../../store/preferences';
@@ -11,7 +12,7 @@ import { t } from '../../utils/i18n';
 
 export default function CarryOverBanner() {
   const today = useClock((clock) => clock.today);
-  const board = useDeferredValue(useTaskTable((table) => table.board));
+  const board = useUnhurried(useTaskTable, (table) => table.board);
   const dismissedOn = usePreferences((preferences) => preferences.carryOverDismissedOn);
   const tasks = useMemo(() => leftovers(board, today, dismissedOn), [board, today, dismissedOn]);
   if (tasks.length === 0) return null;
