@@ -1,0 +1,46 @@
+import { pause, pointOn } from '../support/finger';
+import { numbered, rowsIn } from '../support/rows';
+import { expect, test } from './app';
+
+const checkOf = (app, id) => pointOn(app.card(id).getByTestId('check'));
+
+test('a tap ticks one card, and not the one that takes its place', async ({ app }) => {
+  await app.open(rowsIn('do', 'A', 'B', 'C'));
+  await app.tick('A');
+  await pause(500);
+  expect(await app.storedOrder('do')).toEqual(['B', 'C']);
+});
+
+test('a finger that slides off a checkbox ticks nothing', async ({ app }) => {
+  await app.open(rowsIn('do', 'A'));
+  const from = await checkOf(app, 'A');
+  await app.finger.swipe(from, { ...from, x: from.x + 120 });
+  await pause(500);
+  expect(await app.storedOrder('do')).toEqual(['A']);
+});
+
+test('a finger that slides off a button opens nothing', async ({ app }) => {
+  await app.open();
+  const from = await app.on('open-today');
+  await app.finger.swipe(from, { ...from, x: from.x + 120 });
+  await pause(500);
+  await expect(app.shown('plan-day')).toHaveCount(0);
+});
+
+test('a touch that stops a flung list ticks nothing', async ({ app }) => {
+  await app.open(numbered(300, 'do'));
+  const { x, y } = await checkOf(app, 'Card 6');
+  // Each touch carries its own time, so that a busy machine cannot slow the fling.
+  const start = Date.now();
+  await Promise.all([
+    app.finger.touch('touchStart', { x, y }, start),
+    ...[1, 2, 3, 4, 5].map((step) =>
+      app.finger.touch('touchMove', { x, y: y - 45 * step }, start + 8 * step)
+    ),
+    app.finger.touch('touchEnd', null, start + 42),
+  ]);
+  await expect.poll(() => app.scrollTop('do'), { intervals: [10] }).toBeGreaterThan(300);
+  await Promise.all([app.finger.down({ x, y }), app.finger.up()]);
+  await pause(500);
+  expect(await app.storedOrder('do')).toHaveLength(300);
+});
