@@ -32,7 +32,7 @@ export function useBoardCard(task, { onOpen, onMenu }) {
   }, [wantsFocus]);
 
   function act(name) {
-    if (REMOVING_ACTIONS.includes(name)) session.closeOver(task.id, motionMs);
+    if (REMOVING_ACTIONS.includes(name)) session.closeOver(task.quadrant, task.id, motionMs);
     runCardAction(task, name);
   }
 

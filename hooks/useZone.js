@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef } from 'react';
+import { useDeferredValue, useEffect, useMemo, useRef } from 'react';
 
 import { useScreenTasks } from './useScreenTasks';
 
@@ -14,9 +14,11 @@ export function useZoneTasks(zone) {
   return useMemo(() => matching(tasks, query), [tasks, query]);
 }
 
+/** Counting reads every task of the zone, so it follows the frame that shows a change. */
 export function usePressingCounts(tasks) {
   const clock = useClock();
-  return useMemo(() => countPressing(tasks, clock), [tasks, clock]);
+  const counted = useDeferredValue(tasks);
+  return useMemo(() => countPressing(counted, clock), [counted, clock]);
 }
 
 function scrollIntoView(list, index) {

@@ -4,35 +4,46 @@ import { mapZones } from './zones';
 
 const bySortIndex = byIndex('sortIndex');
 
-const zoneListOf = (rows, zone) =>
-  rows.filter((row) => row.quadrant === zone && isOpen(row)).sort(bySortIndex);
+const openIn = (rows, zone) => rows.filter((row) => row.quadrant === zone && isOpen(row));
+const zoneListOf = (rows, zone) => openIn(rows, zone).sort(bySortIndex);
 
 /** The open tasks of each zone, in order. */
 export const boardOf = (rows) => mapZones((zone) => zoneListOf(rows, zone));
 
-function interleave(sorted, otherSorted) {
+/** Where `task` is, or belongs, in a zone's list. Searching spares reading thousands of rows. */
+function positionIn(list, task) {
+  let [low, high] = [0, list.length];
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if (bySortIndex(list[middle], task) < 0) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+/** A zone's list without `tasks`, which are in it. */
+export function zoneWithout(list, tasks) {
+  if (tasks.length === 0) return list;
+  const positions = new Set(tasks.map((task) => positionIn(list, task)));
+  return list.filter((_, at) => !positions.has(at));
+}
+
+function zoneWith(list, sortedTasks) {
+  if (sortedTasks.length === 0) return list;
   const merged = [];
   let next = 0;
-  for (const task of sorted) {
-    while (next < otherSorted.length && bySortIndex(otherSorted[next], task) < 0) {
-      merged.push(otherSorted[next++]);
-    }
+  for (const task of sortedTasks) {
+    const position = positionIn(list, task);
+    while (next < position) merged.push(list[next++]);
     merged.push(task);
   }
-  return merged.concat(otherSorted.slice(next));
+  return merged.concat(list.slice(next));
 }
 
 /** The board once `rows` replace their namesakes in `tasks`. Untouched zones keep their arrays. */
 export function boardAfter({ tasks, board }, rows) {
-  const ids = new Set(rows.map((row) => row.id));
-  const replaced = rows.map((row) => tasks.get(row.id)).filter((row) => row && isOpen(row));
-  const leftZones = new Set(replaced.map((row) => row.quadrant));
-  return mapZones((zone) => {
-    const arriving = zoneListOf(rows, zone);
-    if (arriving.length === 0 && !leftZones.has(zone)) return board[zone];
-    return interleave(
-      board[zone].filter((task) => !ids.has(task.id)),
-      arriving
-    );
-  });
+  const replaced = rows.map((row) => tasks.get(row.id)).filter(Boolean);
+  return mapZones((zone) =>
+    zoneWith(zoneWithout(board[zone], openIn(replaced, zone)), zoneListOf(rows, zone))
+  );
 }

@@ -1,6 +1,7 @@
 /**
  * Each edit takes the state ({ tasks, board, now, deviceId }) and returns the rows that change.
  */
+import { zoneWithout } from './board';
 import { TOP, indexesFor, insertAt } from './ordering';
 import { revise } from './stamps';
 import { isDone, isOpen, newTask } from './taskRow';
@@ -13,19 +14,22 @@ const existing = ({ tasks }, ids, test) =>
  * what else changes in them. Tasks not in the table yet are new.
  */
 export function arrange(state, list, fieldsById, options) {
-  const indexes = indexesFor(list, fieldsById, options);
-  return list
-    .filter((task) => indexes.has(task.id))
-    .map((task) => {
-      const fields = { ...fieldsById.get(task.id), sortIndex: indexes.get(task.id) };
-      const current = state.tasks.get(task.id);
-      return current ? revise(current, fields, state) : { ...task, ...fields };
-    });
+  return indexesFor(list, fieldsById, options).map(([task, sortIndex]) => {
+    const fields = { ...fieldsById.get(task.id), sortIndex };
+    const current = state.tasks.get(task.id);
+    return current ? revise(current, fields, state) : { ...task, ...fields };
+  });
+}
+
+/** The zone's list with `tasks`, which are open or new, at `where`. */
+function listWith(state, tasks, zone, where) {
+  const alreadyIn = tasks.filter((task) => task.quadrant === zone && state.tasks.has(task.id));
+  return insertAt(zoneWithout(state.board[zone], alreadyIn), tasks, where);
 }
 
 function place(state, tasks, zone, where, fields) {
   const fieldsById = new Map(tasks.map((task) => [task.id, { ...fields, quadrant: zone }]));
-  return arrange(state, insertAt(state.board[zone], tasks, where), fieldsById);
+  return arrange(state, listWith(state, tasks, zone, where), fieldsById);
 }
 
 /** `drafts` each carry an id and a title; they land in the order given. */
@@ -39,10 +43,9 @@ export const add = (state, drafts, zone, where = TOP) =>
 
 export function move(state, ids, zone, where = TOP) {
   const tasks = existing(state, ids, isOpen);
-  const list = state.board[zone];
   const staysPut =
     tasks.every((task) => task.quadrant === zone) &&
-    insertAt(list, tasks, where).every((task, at) => task === list[at]);
+    listWith(state, tasks, zone, where).every((task, at) => task === state.board[zone][at]);
   return staysPut ? [] : place(state, tasks, zone, where);
 }
 

@@ -7,10 +7,8 @@ export const byIndex = (field) => (a, b) => a[field] - b[field] || (a.id < b.id 
 export const TOP = 'top';
 export const END = 'end';
 
-/** `list` with `tasks` taken out and put back at `place`; at the top if its neighbour is gone. */
-export function insertAt(list, tasks, place) {
-  const ids = new Set(tasks.map((task) => task.id));
-  const others = list.filter((task) => !ids.has(task.id));
+/** `others` with `tasks` put in at `place`; at the top if its neighbour is gone. */
+export function insertAt(others, tasks, place) {
   const indexOf = (id) => others.findIndex((task) => task.id === id);
   let position = 0;
   if (place === END) position = others.length;
@@ -29,13 +27,13 @@ const fitsBetween = (low = -Infinity, high = Infinity, indexes) =>
   [...indexes, high].every((index, at) => index - (indexes[at - 1] ?? low) >= MIN_INDEX_GAP);
 
 /**
- * The index (by id) that each of `placedIds` needs for `list` to sort as it stands: the mean of
+ * The `[task, index]` that each of `placedIds` needs for `list` to sort as it stands: the mean of
  * its neighbours, top − 1 or last + 1. When there is no room, the whole list is numbered 1..n.
  * With `keepFitting`, rows whose index is already right keep it.
  */
 export function indexesFor(list, placedIds, { field = 'sortIndex', keepFitting = false } = {}) {
-  const indexes = new Map();
-  for (let start = 0; start < list.length; start++) {
+  const indexes = [];
+  for (let start = 0; start < list.length && indexes.length < placedIds.size; start++) {
     if (!placedIds.has(list[start].id)) continue;
     let end = start;
     while (end < list.length && placedIds.has(list[end].id)) end++;
@@ -47,8 +45,8 @@ export function indexesFor(list, placedIds, { field = 'sortIndex', keepFitting =
       keepFitting && fitsBetween(low, high, current)
         ? current
         : spreadBetween(low, high, run.length);
-    if (!fitsBetween(low, high, values)) return new Map(list.map((task, at) => [task.id, at + 1]));
-    run.forEach((task, at) => indexes.set(task.id, values[at]));
+    if (!fitsBetween(low, high, values)) return list.map((task, at) => [task, at + 1]);
+    run.forEach((task, at) => indexes.push([task, values[at]]));
     start = end;
   }
   return indexes;

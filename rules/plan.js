@@ -53,9 +53,9 @@ export function reorderPlan(state, id, place) {
   const task = state.tasks.get(id);
   const today = dayOf(state.now);
   if (!task || !isPlannedOn(task, today)) return [];
-  const group = insertAt(planOn(state.tasks, today)[task.quadrant], [task], place);
-  return [...indexesFor(group, new Set([id]), { field: 'planOrder' })].map(([movedId, planOrder]) =>
-    revise(state.tasks.get(movedId), { planOrder }, state)
+  const others = planOn(state.tasks, today)[task.quadrant].filter((other) => other !== task);
+  return indexesFor(insertAt(others, [task], place), new Set([id]), { field: 'planOrder' }).map(
+    ([moved, planOrder]) => revise(moved, { planOrder }, state)
   );
 }
 

@@ -205,11 +205,12 @@ export function createDragSession(name) {
     beginTouch: () => void (releasedAt = -Infinity),
 
     /** Call just before removing an item, to have the rows below slide into its place. */
-    closeOver(itemId, ms) {
-      const found = locate(itemId);
-      if (!found || ms === 0) return;
-      const { height } = rowsOf(lists.get(found.listId)).layoutAt(found.index);
-      state.setState({ closing: { listId: found.listId, index: found.index, height, ms } });
+    closeOver(listId, itemId, ms) {
+      const list = lists.get(listId);
+      const index = list?.items.findIndex((item) => item.id === itemId) ?? -1;
+      if (index < 0 || ms === 0) return;
+      const { height } = rowsOf(list).layoutAt(index);
+      state.setState({ closing: { listId, index, height, ms } });
       clearTimeout(closingTimer);
       closingTimer = setTimeout(() => state.setState({ closing: null }), ms);
     },

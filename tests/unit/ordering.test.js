@@ -1,6 +1,7 @@
 import { disk } from '@react-native-async-storage/async-storage';
 import * as fc from 'fast-check';
 
+import { boardAfter, boardOf } from '../../rules/board';
 import { END, TOP } from '../../rules/ordering';
 import { edgeSpeed, gapTop, rowShift, slotAt } from '../../rules/slots';
 import { openData } from '../../store/launch';
@@ -61,6 +62,25 @@ test('a drop among 5,000 tasks writes one page', async () => {
   disk.beforeWrite = (key) => void written.push(key);
   await moveTasks(['Card 4000'], 'do', { after: 'Card 7' });
   expect(written).toHaveLength(1);
+});
+
+test('a board that is updated row by row equals one sorted afresh, ties included', () => {
+  const anyRow = fc
+    .record({
+      id: fc.nat(15).map(String),
+      quadrant: fc.constantFrom('do', 'schedule'),
+      sortIndex: fc.integer({ min: -2, max: 2 }),
+      status: fc.constantFrom('open', 'open', 'done'),
+    })
+    .map(({ id, quadrant, ...fields }) => row(id, quadrant, fields));
+  const anyRows = fc.uniqueArray(anyRow, { selector: ({ id }) => id });
+  const byId = (rows) => new Map(rows.map((task) => [task.id, task]));
+
+  const property = fc.property(anyRows, anyRows, (stored, changed) => {
+    const updated = boardAfter({ tasks: byId(stored), board: boardOf(stored) }, changed);
+    expect(updated).toEqual(boardOf([...byId([...stored, ...changed]).values()]));
+  });
+  fc.assert(property, { seed: 4, numRuns: 300 });
 });
 
 test('any adds, drops, completions and undos give the order of a plain list, also after a reload', async () => {
