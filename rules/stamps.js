@@ -65,10 +65,18 @@ export function withStamps(row, stamps) {
   return stamped;
 }
 
+// A bulk change stamps every row with the same time.
+let written = { time: null, text: '' };
+
+function instantOf(time) {
+  if (written.time !== time) written = { time, text: new Date(time).toISOString() };
+  return written.text;
+}
+
 /** Later than every stamp on the task, so a slow clock cannot undo the edit. */
 export function nextStamp(task, { now, deviceId }) {
   const time = Math.max(now, Date.parse(task.updatedAt) + 1);
-  return `${new Date(time).toISOString()} ${deviceId}`;
+  return `${instantOf(time)} ${deviceId}`;
 }
 
 function originsAfterEdit(origins = [], editedStamp, deviceId) {

@@ -106,22 +106,28 @@ export function createPagedTable(name, isRow) {
     pagesInDoubt.clear();
   }
 
+  /** A changed page under a new key, with its text; as several, if it has outgrown the limit. */
+  function rewrite({ rows }) {
+    const text = textOf({ rows });
+    if (text.length <= MAX_PAGE_CHARS) return [{ page: { key: freshKey(), rows }, text }];
+    return splitRows(rows).map((group) => ({ page: pageOf(freshKey(), group) }));
+  }
+
   async function replacePages(drafts) {
-    const next = pages.flatMap((page, index) =>
-      drafts.has(index) && drafts.get(index).rows.size > 0
-        ? splitRows(drafts.get(index).rows).map((rows) => pageOf(freshKey(), rows))
-        : [page]
+    const written = pages.flatMap((page, index) =>
+      drafts.has(index) ? rewrite(drafts.get(index)) : [{ page }]
     );
+    const next = written.map(({ page }) => page);
     next[0].key = name;
     const kept = new Set(pages);
-    const fresh = next.slice(1).filter((page) => !kept.has(page));
+    const fresh = written.slice(1).filter(({ page }) => !kept.has(page));
 
     // With a first page always there, pages without one can only mean damage.
     if (!exists) await writeText(name, textOf(pages[0], []));
     try {
-      for (const page of fresh) await writeText(page.key, textOf(page));
+      for (const { page, text } of fresh) await writeText(page.key, text ?? textOf(page));
     } catch (error) {
-      await discard(fresh.map((page) => page.key));
+      await discard(fresh.map(({ page }) => page.key));
       throw error;
     }
     await overwrite(0, textOf(next[0], continuationOf(next)));
