@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
+import { useBusy } from './useBusy';
+
 import { announce } from '../services/announce';
 import { confirm } from '../services/confirm';
 import { exportBackup, exportSetAside, restoreBackup } from '../store/backups';
@@ -11,6 +13,7 @@ import { t } from '../utils/i18n';
 export function useDataActions() {
   const navigation = useNavigation();
   const [outcome, setOutcome] = useState(null);
+  const { isBusy, whileBusy } = useBusy();
 
   const reporting = (action) => async () => {
     setOutcome(null);
@@ -32,7 +35,8 @@ export function useDataActions() {
   return {
     outcome,
     erase,
-    backUp: reporting(exportBackup),
+    isExporting: isBusy,
+    backUp: reporting(() => whileBusy(exportBackup)),
     restore: reporting(restoreBackup),
     saveSetAside: reporting(exportSetAside),
   };

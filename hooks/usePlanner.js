@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { useBusy } from './useBusy';
 import { useLeaveGuard } from './useLeaveGuard';
 import { useTicks } from './useTicks';
 
@@ -8,6 +9,9 @@ import { useClock } from '../store/clock';
 import { replan } from '../store/taskActions';
 import { useTaskTable } from '../store/tasks';
 
+// A plan this long takes a noticeable time to save.
+const LONG_PLAN = 100;
+
 export function usePlanner() {
   // Fixed on opening, so that rows do not move under the finger.
   const [{ tasks, tickedIds }] = useState(() =>
@@ -15,12 +19,15 @@ export function usePlanner() {
   );
   const { ticked, toggle } = useTicks(tickedIds);
   const { leaveAfter } = useLeaveGuard(false);
+  const { isBusy, whileBusy } = useBusy();
   const idsWhere = (isTicked) =>
     tasks.map((task) => task.id).filter((id) => ticked.has(id) === isTicked);
+  const save = () => leaveAfter(() => replan(idsWhere(true), idsWhere(false)));
   return {
     tasks,
     ticked,
     toggle,
-    confirm: () => leaveAfter(() => replan(idsWhere(true), idsWhere(false))),
+    isSaving: isBusy,
+    confirm: () => (Math.max(ticked.size, tickedIds.length) > LONG_PLAN ? whileBusy(save) : save()),
   };
 }

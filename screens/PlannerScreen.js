@@ -1,3 +1,5 @@
+import { useCallback } from 'react';
+
 import TaskLine from '../components/task/TaskLine';
 import Button from '../components/ui/Button';
 import EmptyState from '../components/ui/EmptyState';
@@ -9,7 +11,11 @@ import { t } from '../utils/i18n';
 
 /** "Plan my day": tick the open tasks that make up today's plan. */
 export default function PlannerScreen({ navigation }) {
-  const { tasks, ticked, toggle, confirm } = usePlanner();
+  const { tasks, ticked, toggle, isSaving, confirm } = usePlanner();
+  const renderLine = useCallback(
+    ({ item }) => <TaskLine task={item} ticked={ticked.has(item.id)} onToggle={toggle} />,
+    [ticked, toggle]
+  );
   if (tasks.length === 0) {
     return (
       <EmptyState icon="inbox" title={t('planner.empty')} hint={t('planner.emptyHint')}>
@@ -19,15 +25,11 @@ export default function PlannerScreen({ navigation }) {
   }
   return (
     <Page fixed>
-      <List
-        data={tasks}
-        renderItem={({ item }) => (
-          <TaskLine task={item} ticked={ticked.has(item.id)} onToggle={toggle} />
-        )}
-      />
+      <List data={tasks} renderItem={renderLine} />
       <Button
         testID="confirm"
-        title={t('planner.confirm', { count: ticked.size })}
+        title={isSaving ? t('planner.saving') : t('planner.confirm', { count: ticked.size })}
+        disabled={isSaving}
         onPress={confirm}
       />
     </Page>

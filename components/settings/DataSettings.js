@@ -11,7 +11,7 @@ import { t } from '../../utils/i18n';
 const ARCHIVE_DAYS = [0, 7, 30, 90];
 
 export default function DataSettings({ onSync }) {
-  const { outcome, backUp, restore, saveSetAside, erase } = useDataActions();
+  const { outcome, isExporting, backUp, restore, saveSetAside, erase } = useDataActions();
   const hasSetAside = useLaunch((launch) => launch.unreadable > 0);
   return (
     <Section ruled title={t('settings.data')}>
@@ -27,7 +27,8 @@ export default function DataSettings({ onSync }) {
         testID="backup-export"
         icon="upload"
         title={t('backup.export')}
-        description={t('backup.exportHint')}
+        description={t(isExporting ? 'backup.exporting' : 'backup.exportHint')}
+        disabled={isExporting}
         onPress={backUp}
       />
       <LinkRow
