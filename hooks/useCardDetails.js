@@ -1,7 +1,6 @@
-import { momentOn } from '../rules/days';
 import { dueDayOf, dueState, promotionFor } from '../rules/due';
 import { isPlannedOn } from '../rules/plan';
-import { dateText } from '../services/dateText';
+import { dateText, dayText } from '../services/dateText';
 import { useClock } from '../store/clock';
 import { useReminderAccess } from '../store/reminderAccess';
 import { t } from '../utils/i18n';
@@ -16,7 +15,7 @@ function dueText(task, clock) {
     return task.dueDate ? name : t('due.dayAndTime', { day: name, time: time() });
   }
   const thisYear = day.slice(0, 4) === clock.today.slice(0, 4);
-  return dateText(momentOn(day, '12:00'), thisYear ? 'day' : 'dayWithYear');
+  return dayText(day, thisYear ? 'day' : 'dayWithYear');
 }
 
 function dueDetail(task, clock) {
@@ -31,13 +30,18 @@ function dueDetail(task, clock) {
   return { ...detail, icon: 'clock', color: promotionFor(task, clock) ? 'soon' : 'text' };
 }
 
+/** All that the time decides about a card, so that a minute which changes none of it is free. */
+const phaseOf = (task, clock) =>
+  `${clock.returns} ${clock.today} ${dueState(task, clock)} ${task.reminderAt > clock.instant}`;
+
 /**
  * What a card shows under its title, as `{ key, icon?, text?, label, color? }`, and the zone to
  * offer a move to. Only cards with a date follow the clock.
  */
 export function useCardDetails(task, { showsPlan = true } = {}) {
   const isDated = Boolean(task.dueAt || task.dueDate || task.reminderAt || task.inToday);
-  const clock = useClock((time) => (isDated ? time : null));
+  const phase = useClock((time) => (isDated ? phaseOf(task, time) : null));
+  const clock = phase && useClock.getState();
   const silenced = useReminderAccess((access) => Boolean(task.reminderAt) && access.isOff);
   if (task.status === 'done') return NO_DETAILS;
 

@@ -11,7 +11,7 @@ import {
   suggestedReminder,
 } from '../rules/draft';
 import { confirm } from '../services/confirm';
-import { readClock, useClock } from '../store/clock';
+import { readClock, renewClock, useClock } from '../store/clock';
 import { usePreferences } from '../store/preferences';
 import { askForReminders } from '../store/reminderAccess';
 import {
@@ -33,7 +33,10 @@ export function useTaskEditor(task) {
   async function saveEdits() {
     // The clock ticks by the minute, and a reminder may have slipped into the past since.
     const latest = readDraft(task, edits, readClock());
-    if (!latest.isValid) return false;
+    if (!latest.isValid) {
+      renewClock();
+      return false;
+    }
     const saved = await editTask(task.id, (state) => fieldsToSave(task, latest, state));
     if (saved && latest.changed.includes('reminderAt') && latest.values.reminderAt)
       askForReminders();

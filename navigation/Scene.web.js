@@ -3,6 +3,7 @@ import { useLayoutEffect, useRef } from 'react';
 
 import PageHeader from '../components/ui/PageHeader';
 import { useBack } from '../hooks/useBack';
+import { UnhurriedLook } from '../theme/look';
 import { afterPaint } from '../utils/afterPaint';
 import { isSheet } from './routes';
 
@@ -45,7 +46,7 @@ export default function Scene({ navigation, route, children }) {
 
   return (
     <div ref={marker} style={{ display: 'contents' }} onFocus={noteFocus}>
-      {children}
+      <UnhurriedLook isCovered={cover === 'page'}>{children}</UnhurriedLook>
     </div>
   );
 }

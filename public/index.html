@@ -48,6 +48,10 @@
         overflow-wrap: break-word;
         max-width: 100%;
       }
+      /* Each positioned element is a layer to paint, and these never hold an absolute child. */
+      :where(.words, .press .box) {
+        position: static;
+      }
       /* Containment spares the page a layout each time a list measures its rows. */
       .scroller {
         flex: 1;
@@ -59,7 +63,25 @@
       .scroller > div {
         reading-flow: source-order;
       }
+      .cell {
+        position: absolute;
+        display: flex;
+        flex-direction: column;
+        width: 100%;
+        contain: content;
+      }
+      @property --from {
+        syntax: '<length>';
+        inherits: false;
+        initial-value: 0;
+      }
+      @keyframes arrive {
+        from {
+          transform: translateY(var(--from));
+        }
+      }
       .press {
+        appearance: none;
         user-select: none;
         touch-action: manipulation;
       }

@@ -46,9 +46,9 @@ export const isSearching = (query) => Boolean(query?.trim());
 /** The tasks whose title, notes or delegate hold every word of `query`. */
 export function matching(tasks, query) {
   if (!isSearching(query)) return tasks;
-  const words = fold(query).trim().split(/\s+/);
-  return tasks.filter((task) => {
-    const text = searchableText(task);
-    return words.every((word) => text.includes(word));
-  });
+  const words = [...new Set(fold(query).trim().split(/\s+/))];
+  return words.reduce(
+    (found, word) => found.filter((task) => searchableText(task).includes(word)),
+    tasks
+  );
 }

@@ -1,3 +1,4 @@
+import { momentOn } from '../rules/days';
 import { deviceLocale, uses24Hours } from './locale';
 
 const STYLES = {
@@ -10,10 +11,12 @@ const STYLES = {
 };
 
 let formats = {};
+let dayTexts = {};
 
 /** Formats hold on to the locale and time zone, which can change while the app is away. */
 export function forgetDateFormats() {
   formats = {};
+  dayTexts = {};
 }
 
 function createFormat(style) {
@@ -27,3 +30,7 @@ export function dateText(moment, style) {
   formats[style] ??= createFormat(style);
   return formats[style].format(moment);
 }
+
+/** The same for a calendar day. Many cards share a day, so each is worked out once. */
+export const dayText = (day, style) =>
+  (dayTexts[`${day} ${style}`] ??= dateText(momentOn(day, '12:00'), style));

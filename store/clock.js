@@ -6,19 +6,24 @@ import { onForegroundChange } from '../services/foreground';
 
 const MINUTE_MS = 60_000;
 
-/** The time as `clockAt` gives it, renewed on each minute and whenever the app returns. */
-export const useClock = create(() => clockAt(Date.now()));
+const minuteOf = (time) => Math.floor(time / MINUTE_MS);
 
-/** Brings the clock up to this very moment, and returns it. */
-export function readClock() {
-  useClock.setState(clockAt(Date.now()));
-  return useClock.getState();
-}
+/**
+ * The time as `clockAt` gives it, renewed on each minute and whenever the app returns. `returns`
+ * counts the latter, after which the time zone or locale may be another.
+ */
+export const useClock = create(() => ({ ...clockAt(Date.now()), returns: 0 }));
+
+/** The time at this very moment. */
+export const readClock = () => clockAt(Date.now());
+
+export const renewClock = () => useClock.setState(readClock());
 
 export function runClock() {
   let timer;
   const tick = () => {
-    const { now } = readClock();
+    const now = Date.now();
+    if (minuteOf(now) !== minuteOf(useClock.getState().now)) renewClock();
     clearTimeout(timer);
     timer = setTimeout(tick, MINUTE_MS - (now % MINUTE_MS) + 1);
   };
@@ -26,6 +31,7 @@ export function runClock() {
   const stopWatching = onForegroundChange((inFront) => {
     if (!inFront) return;
     forgetDateFormats();
+    useClock.setState(({ returns }) => ({ ...readClock(), returns: returns + 1 }));
     tick();
   });
   return () => {

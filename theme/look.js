@@ -1,4 +1,4 @@
-import { createContext, useContext, useMemo } from 'react';
+import { createContext, useContext, useDeferredValue, useMemo } from 'react';
 import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 
 import { isRightToLeft, usePrefersStillness, useTextScale } from '../services/display';
@@ -45,4 +45,11 @@ export function LookProvider({ theme, zoneColors, children }) {
     [scheme, zoneColors, textScale, still, isShort, isTablet]
   );
   return <LookContext value={look}>{children}</LookContext>;
+}
+
+/** While `isCovered`, its children take a new look only after the screen in front has. */
+export function UnhurriedLook({ isCovered, children }) {
+  const look = useLook();
+  const earlierLook = useDeferredValue(look);
+  return <LookContext value={isCovered ? earlierLook : look}>{children}</LookContext>;
 }

@@ -13,6 +13,7 @@ import { openData, runUpkeep, useLaunch } from '../../store/launch';
 import { usePreferences } from '../../store/preferences';
 import { useFontsSettled } from '../../theme/fonts';
 import { useLook } from '../../theme/look';
+import { afterPaint } from '../../utils/afterPaint';
 import { t } from '../../utils/i18n';
 
 /** Shows `children` once the data is open, or says why it cannot be. */
@@ -24,9 +25,10 @@ export default function Launcher({ children }) {
 
   useEffect(() => (status === 'ready' ? runUpkeep() : undefined), [status]);
   useEffect(() => {
-    if (!isSettled) return;
-    dressSystem(theme, colors.page);
+    if (!isSettled) return undefined;
     releaseSplash();
+    // In a browser this restyles every screen, the covered ones too.
+    return afterPaint(() => dressSystem(theme, colors.page));
   }, [isSettled, theme, colors.page]);
   if (!isSettled) return null;
 

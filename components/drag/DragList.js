@@ -1,9 +1,18 @@
-import { createContext, useContext, useEffect, useLayoutEffect, useMemo, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useSyncExternalStore,
+} from 'react';
+import { StyleSheet, View as MeasuredView } from 'react-native';
 
 import Glide from './Glide';
 import List from '../ui/List';
 import ListScroller from '../ui/ListScroller';
+import { View } from '../ui/primitives';
 
 import { useDragSession, useDragState } from '../../hooks/dragContext';
 import { rowShift } from '../../rules/slots';
@@ -15,28 +24,28 @@ const HIDDEN = 'hidden';
 
 const ListContext = createContext(null);
 
+/** How far a row makes way, HIDDEN for the held one, or the `closing` that it slides up in. */
+function motionOf({ held, gap, closing }, id, index) {
+  if (!held) return closing?.listId === id && index >= closing.index ? closing : 0;
+  const heldIndex = held.listId === id ? held.index : -1;
+  if (index === heldIndex) return HIDDEN;
+  return rowShift(index, heldIndex, gap?.listId === id ? gap.slot : -1) * held.frame.height;
+}
+
 /** A row that makes way for the gap by moving, so that the list's data and layout stay put. */
-function Cell({ index, ...props }) {
-  const { id } = useContext(ListContext);
-  const { motionMs } = useLook();
-  const { state } = useDragSession();
-  const shift = useDragState(({ held, gap }) => {
-    if (!held) return 0;
-    const heldIndex = held.listId === id ? held.index : -1;
-    if (index === heldIndex) return HIDDEN;
-    return rowShift(index, heldIndex, gap?.listId === id ? gap.slot : -1) * held.frame.height;
-  });
-  const arrival = useDragState(({ closing }) =>
-    closing?.listId === id && index >= closing.index ? closing : null
+function Cell(props) {
+  const { id, state, motionMs } = useContext(ListContext);
+  // One subscription, because every row of a changed list renders twice.
+  const motion = useSyncExternalStore(state.subscribe, () =>
+    motionOf(state.getState(), id, props.index)
   );
   return (
     <Glide
       {...props}
-      index={index}
-      hidden={shift === HIDDEN}
-      offset={shift === HIDDEN ? 0 : shift}
+      hidden={motion === HIDDEN}
+      offset={typeof motion === 'number' ? motion : 0}
       glideMs={state.getState().held ? motionMs : 0}
-      arrival={arrival}
+      arrival={typeof motion === 'object' ? motion : null}
     />
   );
 }
@@ -58,14 +67,18 @@ function RoomForGap() {
   return height > 0 && <View style={{ height }} />;
 }
 
+// The same elements each time, so that React passes over them when a list renders.
+const GAP_OUTLINE = <GapOutline />;
+const ROOM_FOR_GAP = <RoomForGap />;
+
 /** Subscribes in FlashList's stead, so that a lift or a drop does not lay out every list again. */
 function Scroller({ children, ...props }) {
   const isLocked = useDragState(({ held }) => LISTS_NEED_LOCKING && held !== null);
   return (
     <ListScroller {...props} scrollEnabled={!isLocked}>
-      <GapOutline />
+      {GAP_OUTLINE}
       {children}
-      <RoomForGap />
+      {ROOM_FOR_GAP}
     </ListScroller>
   );
 }
@@ -78,6 +91,7 @@ const renderScroller = (props) => <Scroller {...props} />;
  */
 export default function DragList({ id, data, ink, rowGap, canLift, rangeFor, listRef, ...props }) {
   const session = useDragSession();
+  const { motionMs } = useLook();
   const view = useRef(null);
   const ownListRef = useRef(null);
   const flashList = listRef ?? ownListRef;
@@ -96,10 +110,13 @@ export default function DragList({ id, data, ink, rowGap, canLift, rangeFor, lis
   useEffect(() => session.refresh(), [session, data]);
   useLayoutEffect(() => () => session.removeList(id), [session, id]);
 
-  const context = useMemo(() => ({ id, ink, rowGap }), [id, ink, rowGap]);
+  const context = useMemo(
+    () => ({ id, ink, rowGap, motionMs, state: session.state }),
+    [id, ink, rowGap, motionMs, session]
+  );
   return (
     <ListContext value={context}>
-      <View
+      <MeasuredView
         ref={view}
         testID={`list-${id}`}
         collapsable={false}
@@ -113,7 +130,7 @@ export default function DragList({ id, data, ink, rowGap, canLift, rangeFor, lis
           showsVerticalScrollIndicator={false}
           {...props}
         />
-      </View>
+      </MeasuredView>
     </ListContext>
   );
 }

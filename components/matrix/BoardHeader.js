@@ -8,9 +8,8 @@ import Text from '../ui/Text';
 import { View } from '../ui/primitives';
 
 import { useBack } from '../../hooks/useBack';
-import { momentOn } from '../../rules/days';
 import { prepareSearch } from '../../rules/search';
-import { dateText } from '../../services/dateText';
+import { dayText } from '../../services/dateText';
 import { setQuery, useBoardView } from '../../store/boardView';
 import { useClock } from '../../store/clock';
 import { useTaskTable } from '../../store/tasks';
@@ -58,7 +57,7 @@ function Title() {
           {t('screens.matrix')}
         </Text>
         <Text variant="noteCompact" color="secondary">
-          {dateText(momentOn(today, '12:00'), 'weekday')}
+          {dayText(today, 'weekday')}
         </Text>
       </View>
       <IconButton

@@ -4,6 +4,7 @@ import RemindersOffBanner from '../reminders/RemindersOffBanner';
 import CarryOverBanner from '../today/CarryOverBanner';
 import Banner from '../ui/Banner';
 
+import { useUnhurried } from '../../hooks/useUnhurried';
 import { isSearching, matching } from '../../rules/search';
 import { isDone } from '../../rules/taskRow';
 import { useBoardView } from '../../store/boardView';
@@ -37,7 +38,7 @@ function Unreadable({ onGo }) {
 }
 
 function CompletedCount({ query, onGo }) {
-  const tasks = useTaskTable((table) => table.tasks);
+  const tasks = useUnhurried(useTaskTable, (table) => table.tasks);
   const done = useMemo(() => [...tasks.values()].filter(isDone), [tasks]);
   const count = matching(done, query).length;
   return (
@@ -53,7 +54,7 @@ function CompletedCount({ query, onGo }) {
 }
 
 function CompletedMatches({ onGo }) {
-  const query = useBoardView((view) => view.query);
+  const query = useUnhurried(useBoardView, (view) => view.query);
   return isSearching(query) && <CompletedCount query={query} onGo={onGo} />;
 }
 

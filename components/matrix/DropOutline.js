@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { View } from '../ui/primitives';
@@ -7,7 +8,7 @@ import { useLook } from '../../theme/look';
 import { RADIUS } from '../../theme/tokens';
 
 /** Outlines its parent while a held card is over that zone. */
-export default function DropOutline({ zone }) {
+function DropOutline({ zone }) {
   const { zones } = useLook();
   const isOver = useDragState(({ overId }) => overId === zone);
   if (!isOver) return null;
@@ -25,3 +26,5 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
 });
+
+export default memo(DropOutline);

@@ -11,6 +11,7 @@ import { View } from '../ui/primitives';
 import { useDropArea } from '../../hooks/dragContext';
 import { useFollowingList, useZoneTasks } from '../../hooks/useZone';
 import { useLook } from '../../theme/look';
+import { fillOf, styleBy } from '../../theme/paint';
 import { RADIUS } from '../../theme/tokens';
 import { zoneName } from '../../utils/i18n';
 
@@ -30,9 +31,9 @@ function Zone({ zone, density, enlarged = false, onAdd, onOpen, onMenu }) {
       testID={`zone-${zone}`}
       role="group"
       aria-label={zoneName(zone)}
-      style={[styles.zone, { backgroundColor: tint }]}>
+      style={[styles.zone, fillOf(tint)]}>
       <ZoneHeader zone={zone} tasks={tasks} density={density} enlarged={enlarged} onAdd={onAdd} />
-      <View style={[styles.cards, { marginHorizontal: density.zonePadding }]}>
+      <View style={cardsOf(density)}>
         <DragList
           id={zone}
           listRef={listRef}
@@ -48,6 +49,8 @@ function Zone({ zone, density, enlarged = false, onAdd, onOpen, onMenu }) {
   );
 }
 
+const cardsOf = styleBy(({ zonePadding }) => ({ flex: 1, marginHorizontal: zonePadding }));
+
 const styles = StyleSheet.create({
   // Containment keeps a browser from laying out the whole board when one zone changes.
   zone: {
@@ -56,7 +59,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.panel,
     ...Platform.select({ web: { contain: 'strict' } }),
   },
-  cards: { flex: 1 },
 });
 
 export default memo(Zone);

@@ -1,12 +1,12 @@
 import { StyleSheet } from 'react-native';
 
-import IconButton from '../ui/IconButton';
+import ZoneButtons from './ZoneButtons';
 import Press from '../ui/Press';
 import Text from '../ui/Text';
 import { View } from '../ui/primitives';
 
 import { usePressingCounts } from '../../hooks/useZone';
-import { enlargeZone, selectCards } from '../../store/boardView';
+import { enlargeZone } from '../../store/boardView';
 import { useLook } from '../../theme/look';
 import { RADIUS } from '../../theme/tokens';
 import { t, zoneName } from '../../utils/i18n';
@@ -58,32 +58,11 @@ export default function ZoneHeader({ zone, tasks, density, enlarged, onAdd }) {
           )}
         </View>
       </Press>
-      {enlarged && tasks.length > 0 && (
-        <IconButton
-          testID="select"
-          icon="check-square"
-          size={18}
-          color={ink}
-          label={t('selection.start')}
-          onPress={() => selectCards([])}
-        />
-      )}
-      {enlarged && (
-        <IconButton
-          testID="shrink"
-          icon="minimize-2"
-          size={18}
-          color={ink}
-          label={t('zone.showAll')}
-          onPress={toggle}
-        />
-      )}
-      <IconButton
-        testID={`add-${zone}`}
-        icon="plus"
-        color={ink}
-        label={t('zone.add', { zone: name })}
-        onPress={() => onAdd(zone)}
+      <ZoneButtons
+        zone={zone}
+        enlarged={enlarged}
+        canSelect={enlarged && tasks.length > 0}
+        onAdd={onAdd}
       />
     </View>
   );

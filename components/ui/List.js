@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { Platform } from 'react-native';
 
+import ListCell from './ListCell';
 import ListScroller from './ListScroller';
 
 // FlashList would otherwise keep a row that arrives at the top out of view.
@@ -20,6 +21,7 @@ export default function List(props) {
       maintainVisibleContentPosition={NO_ANCHORING}
       drawDistance={DRAW_DISTANCE}
       overrideProps={WHOLE_SCREENFUL}
+      CellRendererComponent={ListCell}
       renderScrollComponent={renderScroller}
       scrollEventThrottle={16}
       keyboardShouldPersistTaps="handled"

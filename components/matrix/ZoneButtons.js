@@ -1,0 +1,45 @@
+import { memo } from 'react';
+
+import IconButton from '../ui/IconButton';
+
+import { enlargeZone, selectCards } from '../../store/boardView';
+import { useLook } from '../../theme/look';
+import { t, zoneName } from '../../utils/i18n';
+
+/** The end of a zone's header. */
+function ZoneButtons({ zone, enlarged, canSelect, onAdd }) {
+  const { ink } = useLook().zones[zone];
+  return (
+    <>
+      {canSelect && (
+        <IconButton
+          testID="select"
+          icon="check-square"
+          size={18}
+          color={ink}
+          label={t('selection.start')}
+          onPress={() => selectCards([])}
+        />
+      )}
+      {enlarged && (
+        <IconButton
+          testID="shrink"
+          icon="minimize-2"
+          size={18}
+          color={ink}
+          label={t('zone.showAll')}
+          onPress={() => enlargeZone(null)}
+        />
+      )}
+      <IconButton
+        testID={`add-${zone}`}
+        icon="plus"
+        color={ink}
+        label={t('zone.add', { zone: zoneName(zone) })}
+        onPress={() => onAdd(zone)}
+      />
+    </>
+  );
+}
+
+export default memo(ZoneButtons);
