@@ -9,8 +9,21 @@ import { styleBy } from '../../theme/paint';
 
 const DIRECTION = { writingDirection: isRightToLeft() ? 'rtl' : 'ltr' };
 
+// StyleSheet works a list of styles out afresh at every call, so each list's result is kept here,
+// in a tree with a branch for each style.
+const newBranch = () => ({ next: new WeakMap(), resolved: null });
+const resolvedStyles = newBranch();
+
+function branchFor(branch, style) {
+  if (!style) return branch;
+  if (Array.isArray(style)) return style.reduce(branchFor, branch);
+  if (!branch.next.has(style)) branch.next.set(style, newBranch());
+  return branch.next.get(style);
+}
+
 function element(Tag, baseClass, styles, testID, props) {
-  const [className, style] = StyleSheet(styles, DIRECTION);
+  const branch = branchFor(resolvedStyles, styles);
+  const [className, style] = (branch.resolved ??= StyleSheet(styles, DIRECTION));
   return (
     <Tag className={`${baseClass} ${className}`} style={style} data-testid={testID} {...props} />
   );
