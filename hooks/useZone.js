@@ -1,5 +1,6 @@
-import { useDeferredValue, useEffect, useMemo, useRef } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 
+import { useFrameLate } from './useFrameLate';
 import { useScreenTasks } from './useScreenTasks';
 
 import { countPressing } from '../rules/due';
@@ -7,18 +8,27 @@ import { matching } from '../rules/search';
 import { cardsOnShow, useBoardView } from '../store/boardView';
 import { useClock } from '../store/clock';
 
+const useQuery = () => useBoardView((view) => view.query?.trim() ?? '');
+
 /** A zone's open tasks that match the search. The array is kept while its tasks are the same. */
 export function useZoneTasks(zone) {
   const tasks = useScreenTasks((table) => table.board[zone]);
-  const query = useBoardView((view) => view.query?.trim() ?? '');
+  const query = useQuery();
   return useMemo(() => matching(tasks, query), [tasks, query]);
 }
 
-/** Counting reads every task of the zone, so it follows the frame that shows a change. */
-export function usePressingCounts(tasks) {
+/**
+ * What a zone shows. Two slow parts follow the frame that first answers the user: the cards while
+ * a search is being typed, and the `overdue` and `soon` counts, which read every task.
+ */
+export function useZoneContent(zone) {
+  const tasks = useZoneTasks(zone);
+  const earlierTasks = useFrameLate(tasks);
+  const query = useQuery();
+  const isTyping = useFrameLate(query) !== query && query !== '';
   const clock = useClock();
-  const counted = useDeferredValue(tasks);
-  return useMemo(() => countPressing(counted, clock), [counted, clock]);
+  const pressing = useMemo(() => countPressing(earlierTasks, clock), [earlierTasks, clock]);
+  return { count: tasks.length, cards: isTyping ? earlierTasks : tasks, ...pressing };
 }
 
 function scrollIntoView(list, index) {

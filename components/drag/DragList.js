@@ -1,5 +1,6 @@
 import {
   createContext,
+  memo,
   useContext,
   useEffect,
   useLayoutEffect,
@@ -89,7 +90,7 @@ const renderScroller = (props) => <Scroller {...props} />;
  * A FlashList whose rows can be dragged. It needs a drop area with the same `id`. Rows end in
  * `rowGap` of space. `rangeFor(index)` may keep a row among the rows [first, last].
  */
-export default function DragList({ id, data, ink, rowGap, canLift, rangeFor, listRef, ...props }) {
+function DragList({ id, data, ink, rowGap, canLift, rangeFor, listRef, ...props }) {
   const session = useDragSession();
   const { motionMs } = useLook();
   const view = useRef(null);
@@ -146,3 +147,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
   },
 });
+
+export default memo(DragList);

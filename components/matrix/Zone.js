@@ -9,7 +9,7 @@ import DragList from '../drag/DragList';
 import { View } from '../ui/primitives';
 
 import { useDropArea } from '../../hooks/dragContext';
-import { useFollowingList, useZoneTasks } from '../../hooks/useZone';
+import { useFollowingList, useZoneContent } from '../../hooks/useZone';
 import { useLook } from '../../theme/look';
 import { fillOf, styleBy } from '../../theme/paint';
 import { RADIUS } from '../../theme/tokens';
@@ -17,7 +17,7 @@ import { zoneName } from '../../utils/i18n';
 
 function Zone({ zone, density, enlarged = false, onAdd, onOpen, onMenu }) {
   const { tint, ink } = useLook().zones[zone];
-  const tasks = useZoneTasks(zone);
+  const { cards, ...counts } = useZoneContent(zone);
   const areaRef = useDropArea(zone);
   const listRef = useFollowingList(zone);
   const renderCard = useCallback(
@@ -32,17 +32,17 @@ function Zone({ zone, density, enlarged = false, onAdd, onOpen, onMenu }) {
       role="group"
       aria-label={zoneName(zone)}
       style={[styles.zone, fillOf(tint)]}>
-      <ZoneHeader zone={zone} tasks={tasks} density={density} enlarged={enlarged} onAdd={onAdd} />
+      <ZoneHeader zone={zone} density={density} enlarged={enlarged} onAdd={onAdd} {...counts} />
       <View style={cardsOf(density)}>
         <DragList
           id={zone}
           listRef={listRef}
-          data={tasks}
+          data={cards}
           renderItem={renderCard}
           ink={ink}
           rowGap={density.cardGap}
         />
-        {tasks.length === 0 && <EmptyZone zone={zone} density={density} />}
+        {cards.length === 0 && <EmptyZone zone={zone} density={density} />}
       </View>
       <DropOutline zone={zone} />
     </View>

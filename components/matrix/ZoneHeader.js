@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import ZoneButtons from './ZoneButtons';
@@ -5,16 +6,14 @@ import Press from '../ui/Press';
 import Text from '../ui/Text';
 import { View } from '../ui/primitives';
 
-import { usePressingCounts } from '../../hooks/useZone';
 import { enlargeZone } from '../../store/boardView';
 import { useLook } from '../../theme/look';
 import { RADIUS } from '../../theme/tokens';
 import { t, zoneName } from '../../utils/i18n';
 
-export default function ZoneHeader({ zone, tasks, density, enlarged, onAdd }) {
+function ZoneHeader({ zone, count, overdue, soon, density, enlarged, onAdd }) {
   const { zones, isTablet } = useLook();
   const { ink } = zones[zone];
-  const { overdue, soon } = usePressingCounts(tasks);
   const name = zoneName(zone);
   const traits = t(`zones.${zone}.traits`);
   const alerts = [
@@ -28,7 +27,7 @@ export default function ZoneHeader({ zone, tasks, density, enlarged, onAdd }) {
     <View style={[styles.header, hasRoom && styles.roomy]}>
       <Press
         testID={`header-${zone}`}
-        label={[name, t('zone.count', { count: tasks.length }), traits, ...alerts].join(', ')}
+        label={[name, t('zone.count', { count }), traits, ...alerts].join(', ')}
         aria-expanded={enlarged}
         style={styles.heading}
         onPress={toggle}>
@@ -37,7 +36,7 @@ export default function ZoneHeader({ zone, tasks, density, enlarged, onAdd }) {
             {name}
           </Text>
           <Text testID={`count-${zone}`} variant={density.detail} color={ink} strong>
-            {tasks.length}
+            {count}
           </Text>
         </View>
         <View style={styles.line}>
@@ -61,7 +60,7 @@ export default function ZoneHeader({ zone, tasks, density, enlarged, onAdd }) {
       <ZoneButtons
         zone={zone}
         enlarged={enlarged}
-        canSelect={enlarged && tasks.length > 0}
+        canSelect={enlarged && count > 0}
         onAdd={onAdd}
       />
     </View>
@@ -81,3 +80,5 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
   shrinks: { flexShrink: 1 },
 });
+
+export default memo(ZoneHeader);
