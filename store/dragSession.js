@@ -4,6 +4,7 @@ import { TOP } from '../rules/ordering';
 import { contains, contentHeight, edgeSpeed, gapTop, rowAt, slotAt } from '../rules/slots';
 import { frameWithin } from '../services/frames';
 import { feelDrop, feelPickUp } from '../services/haptics';
+import { afterPaint } from '../utils/afterPaint';
 import { createEdgeScroller } from './edgeScroller';
 
 const STILL_RADIUS = 8;
@@ -23,6 +24,7 @@ const rowsOf = (list) => ({
  *   gap      { listId, slot, top } where it would land
  *   overId   the area to outline
  *   landing  the same with `to`, while the picture of the card settles
+ *   departed the same, for the one frame in which the list that it left keeps its old rows
  *   closing  { listId, index, height, ms } while rows close over a card that has left
  */
 export function createDragSession(name) {
@@ -31,6 +33,7 @@ export function createDragSession(name) {
     gap: null,
     overId: null,
     landing: null,
+    departed: null,
     closing: null,
   }));
   const areas = new Map();
@@ -149,7 +152,10 @@ export function createDragSession(name) {
     scroller.stop();
     drag = null;
     releasedAt = Date.now();
-    state.setState({ held: null, gap: null, overId: null, landing: { ...held, to } });
+    // The old list already looks as it will, so only the new one has to be drawn at once.
+    const departed = target && target.id !== held.listId ? held : null;
+    state.setState({ held: null, gap: null, overId: null, landing: { ...held, to }, departed });
+    if (departed) afterPaint(() => state.setState({ departed: null }));
   }
 
   const cancel = () => drag && finish(null);

@@ -16,25 +16,28 @@ import ListScroller from '../ui/ListScroller';
 import { View } from '../ui/primitives';
 
 import { useDragSession, useDragState } from '../../hooks/dragContext';
+import { useFrameLate } from '../../hooks/useFrameLate';
 import { rowShift } from '../../rules/slots';
 import { LISTS_NEED_LOCKING } from '../../services/dragInput';
 import { useLook } from '../../theme/look';
 import { RADIUS } from '../../theme/tokens';
 
 const HIDDEN = 'hidden';
+const GONE = 'gone';
 
 const ListContext = createContext(null);
 
-/** How far a row makes way, HIDDEN for the held one, or the `closing` that it slides up in. */
-function motionOf({ held, gap, closing }, id, index) {
-  if (!held) return closing?.listId === id && index >= closing.index ? closing : 0;
-  const heldIndex = held.listId === id ? held.index : -1;
-  if (index === heldIndex) return HIDDEN;
-  return rowShift(index, heldIndex, gap?.listId === id ? gap.slot : -1) * held.frame.height;
+/** How far a row makes way, or the `closing` that it slides up in, or that its card is away. */
+function motionOf({ held, departed, gap, closing }, id, index) {
+  const card = held ?? departed;
+  if (!card) return closing?.listId === id && index >= closing.index ? closing : 0;
+  const cardIndex = card.listId === id ? card.index : -1;
+  if (index === cardIndex) return held ? HIDDEN : GONE;
+  return rowShift(index, cardIndex, gap?.listId === id ? gap.slot : -1) * card.frame.height;
 }
 
 /** A row that makes way for the gap by moving, so that the list's data and layout stay put. */
-function Cell(props) {
+function Cell({ children, ...props }) {
   const { id, state, motionMs } = useContext(ListContext);
   // One subscription, because every row of a changed list renders twice.
   const motion = useSyncExternalStore(state.subscribe, () =>
@@ -46,8 +49,13 @@ function Cell(props) {
       hidden={motion === HIDDEN}
       offset={typeof motion === 'number' ? motion : 0}
       glideMs={state.getState().held ? motionMs : 0}
-      arrival={typeof motion === 'object' ? motion : null}
-    />
+      arrival={typeof motion === 'object' ? motion : null}>
+      {motion === GONE ? (
+        <View style={{ height: state.getState().departed.frame.height }} />
+      ) : (
+        children
+      )}
+    </Glide>
   );
 }
 
@@ -90,9 +98,11 @@ const renderScroller = (props) => <Scroller {...props} />;
  * A FlashList whose rows can be dragged. It needs a drop area with the same `id`. Rows end in
  * `rowGap` of space. `rangeFor(index)` may keep a row among the rows [first, last].
  */
-function DragList({ id, data, ink, rowGap, canLift, rangeFor, listRef, ...props }) {
+function DragList({ id, data: latest, ink, rowGap, canLift, rangeFor, listRef, ...props }) {
   const session = useDragSession();
   const { motionMs } = useLook();
+  const earlier = useFrameLate(latest);
+  const data = useDragState(({ departed }) => departed?.listId === id) ? earlier : latest;
   const view = useRef(null);
   const ownListRef = useRef(null);
   const flashList = listRef ?? ownListRef;
