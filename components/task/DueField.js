@@ -15,6 +15,7 @@ function DueField({ dueDay, dueTime, onChange }) {
   const today = useClock((clock) => clock.today);
   // Which picker the user has just asked for, so that it can open without a second tap.
   const [asked, setAsked] = useState(null);
+  const [beforeAsking, setBeforeAsking] = useState(null);
   const shortcuts = { today, tomorrow: dayAfter(today) };
   const showsPicker = dueDay && (asked === 'date' || !Object.values(shortcuts).includes(dueDay));
 
@@ -22,6 +23,12 @@ function DueField({ dueDay, dueTime, onChange }) {
     setAsked(picker);
     onChange({ dueDay: day, dueTime: day && time });
   }
+
+  function ask(picker, day, time) {
+    setBeforeAsking([dueDay, dueTime]);
+    set(day, time, picker);
+  }
+  const takeBack = () => set(...beforeAsking);
 
   return (
     <ChipRow role="group" aria-label={t('task.due')}>
@@ -40,17 +47,18 @@ function DueField({ dueDay, dueTime, onChange }) {
           mode="date"
           label={t('task.due')}
           opensItself={asked === 'date'}
+          onCancel={takeBack}
           value={momentOn(dueDay, '12:00')}
           onChange={(moment) => set(dayOf(moment), dueTime, 'date')}
         />
       ) : (
-        <Chip title={t('due.pick')} onPress={() => set(dueDay ?? today, dueTime, 'date')} />
+        <Chip title={t('due.pick')} onPress={() => ask('date', dueDay ?? today, dueTime)} />
       )}
       {dueDay && !dueTime && (
         <Chip
           icon="clock"
           title={t('due.addTime')}
-          onPress={() => set(dueDay, END_OF_WORK, 'time')}
+          onPress={() => ask('time', dueDay, END_OF_WORK)}
         />
       )}
       {dueTime && (
@@ -59,6 +67,7 @@ function DueField({ dueDay, dueTime, onChange }) {
           mode="time"
           label={t('due.time')}
           opensItself={asked === 'time'}
+          onCancel={takeBack}
           value={momentOn(dueDay, dueTime)}
           onChange={(moment) => set(dueDay, clockTimeOf(moment), asked)}
         />

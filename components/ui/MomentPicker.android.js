@@ -6,17 +6,26 @@ import Chip from './Chip';
 import { dateText } from '../../services/dateText';
 import { uses24Hours } from '../../services/locale';
 
-/** A chip that opens Android's dialog; at once, if `opensItself`. */
-export default function MomentPicker({ mode, label, value, onChange, opensItself, testID }) {
+/** A chip that opens Android's dialog; at once if `opensItself`, and that one has `onCancel`. */
+export default function MomentPicker({
+  mode,
+  label,
+  value,
+  onChange,
+  opensItself,
+  onCancel,
+  testID,
+}) {
   const text = dateText(value, mode === 'date' ? 'full' : 'time');
-  const open = () =>
+  const open = (onDismiss) =>
     DateTimePickerAndroid.open({
       mode,
       value,
       is24Hour: uses24Hours() ?? undefined,
       onValueChange: (_, moment) => onChange(moment),
+      onDismiss,
     });
-  const openOnce = useEffectEvent(() => opensItself && open());
+  const openOnce = useEffectEvent(() => opensItself && open(onCancel));
   useEffect(() => void openOnce(), []);
 
   return (
@@ -25,7 +34,7 @@ export default function MomentPicker({ mode, label, value, onChange, opensItself
       icon={mode === 'date' ? 'calendar' : 'clock'}
       title={text}
       label={`${label}, ${text}`}
-      onPress={open}
+      onPress={() => open()}
     />
   );
 }

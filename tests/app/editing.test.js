@@ -1,5 +1,7 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act } from '@testing-library/react-native';
 import { region } from 'expo-localization';
+import { Platform } from 'react-native';
 
 import { createDevice, launchApp, setAppState } from '../support/device';
 import { row, rowsIn } from '../support/rows';
@@ -159,3 +161,17 @@ test('a screen that fails to draw is replaced, and the tasks are still there', a
   await app.press('Try again');
   expect(app.titlesIn('do')).toEqual(['A']);
 });
+
+if (Platform.OS === 'android') {
+  test.each([
+    ['Pick a date', { dueAt: null, dueDate: null }],
+    ['Add time', { dueAt: '2027-02-03T23:59:59.999Z', dueDate: '2027-02-03' }],
+  ])('cancelling the dialog of "%s" leaves the due date as it was', async (button, due) => {
+    const app = await launchApp({ rows: [row('A', 'do', due)] });
+    await app.openCard('A');
+    await app.press(button);
+    act(() => DateTimePickerAndroid.dialog.onDismiss());
+    await app.tap('save');
+    expect(app.device.stored('A')).toMatchObject(due);
+  });
+}
