@@ -5,6 +5,7 @@ import { useScreenTasks } from './useScreenTasks';
 import { planOn } from '../rules/plan';
 import { ZONES } from '../rules/zones';
 import { announce } from '../services/announce';
+import { stepWithin } from '../store/cardActions';
 import { useClock } from '../store/clock';
 import { moveInPlan } from '../store/taskActions';
 import { useTaskTable } from '../store/tasks';
@@ -37,8 +38,8 @@ export function usePlanRows() {
 /** Moves a planned task one place up (-1) or down (1) without a drag. */
 export function stepInPlan(task, step) {
   const group = planOn(useTaskTable.getState().tasks, useClock.getState().today)[task.quadrant];
-  const index = group.findIndex((other) => other.id === task.id) + step;
-  if (!group[index]) return announce(t(step < 0 ? 'card.alreadyFirst' : 'card.alreadyLast'));
-  moveInPlan(task.id, { [step < 0 ? 'before' : 'after']: group[index].id });
-  announce(t('today.moved', { title: task.title, position: index + 1 }));
+  stepWithin(group, task, step, (place, index) => {
+    moveInPlan(task.id, place);
+    announce(t('today.moved', { title: task.title, position: index + 1 }));
+  });
 }

@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 
 import { matching } from '../rules/search';
+import { toggled } from '../utils/toggled';
 import { useTaskTable } from './tasks';
 
 /**
@@ -26,11 +27,8 @@ export const setQuery = (query) => useBoardView.setState({ query });
 
 export const selectCards = (ids) => useBoardView.setState({ selection: ids && new Set(ids) });
 
-export function toggleSelected(id) {
-  const selection = new Set(useBoardView.getState().selection);
-  if (!selection.delete(id)) selection.add(id);
-  useBoardView.setState({ selection });
-}
+export const toggleSelected = (id) =>
+  useBoardView.setState(({ selection }) => ({ selection: toggled(selection, id) }));
 
 export const revealCard = (id) => useBoardView.setState({ reveal: { id } });
 

@@ -19,11 +19,17 @@ function moveAndShow(task, zone, place) {
   revealCard(task.id);
 }
 
-function moveBy(task, steps, placeBy) {
-  const neighbour = cardBeside(task, steps);
-  if (neighbour) moveAndShow(task, task.quadrant, placeBy(neighbour.id));
-  else announce(t(steps < 0 ? 'card.alreadyFirst' : 'card.alreadyLast'));
+/** Calls `move(place, index)` for one step up (-1) or down (1) in `list`, or says why it cannot. */
+export function stepWithin(list, task, step, move) {
+  const index = list.findIndex((other) => other.id === task.id) + step;
+  if (list[index]) move({ [step < 0 ? 'before' : 'after']: list[index].id }, index);
+  else announce(t(step < 0 ? 'card.alreadyFirst' : 'card.alreadyLast'));
 }
+
+const moveOn = (step, finalPlace) => (task) =>
+  stepWithin(cardsOnShow(task.quadrant), task, step, (place) =>
+    moveAndShow(task, task.quadrant, finalPlace ?? place)
+  );
 
 const ACTIONS = [
   ...ZONES.map((zone) => ({
@@ -33,9 +39,9 @@ const ACTIONS = [
     offered: (task) => task.quadrant !== zone,
     run: (task) => moveAndShow(task, zone),
   })),
-  { name: 'up', icon: 'arrow-up', run: (task) => moveBy(task, -1, (before) => ({ before })) },
-  { name: 'down', icon: 'arrow-down', run: (task) => moveBy(task, 1, (after) => ({ after })) },
-  { name: 'top', icon: 'chevrons-up', run: (task) => moveBy(task, -1, () => TOP) },
+  { name: 'up', icon: 'arrow-up', run: moveOn(-1) },
+  { name: 'down', icon: 'arrow-down', run: moveOn(1) },
+  { name: 'top', icon: 'chevrons-up', run: moveOn(-1, TOP) },
   {
     name: 'plan',
     icon: 'sun',
