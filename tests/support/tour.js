@@ -57,7 +57,7 @@ export async function tourScreens(page, visit) {
 
   await tap('open-settings');
   await visit('settings');
-  await page.getByTestId('colors-eliminate').scrollIntoViewIfNeeded();
+  await page.getByTestId('erase').scrollIntoViewIfNeeded();
   await visit('settings-end');
   await tap('open-sync');
   await visit('sync');
