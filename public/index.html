@@ -70,16 +70,6 @@
         width: 100%;
         contain: content;
       }
-      @property --from {
-        syntax: '<length>';
-        inherits: false;
-        initial-value: 0;
-      }
-      @keyframes arrive {
-        from {
-          transform: translateY(var(--from));
-        }
-      }
       .press {
         appearance: none;
         user-select: none;

@@ -24,8 +24,8 @@ const rowsOf = (list) => ({
  *   gap      { listId, slot, top } where it would land
  *   overId   the area to outline
  *   landing  the same with `to`, while the picture of the card settles
- *   departed the same, for the one frame in which the list that it left keeps its old rows
- *   closing  { listId, index, height, ms } while rows close over a card that has left
+ *   departed { listId, index, height, items } while a list that a card has left keeps its old
+ *            rows, closed over that card, which spares that frame a new layout of the list
  */
 export function createDragSession(name) {
   const state = createStore(() => ({
@@ -34,14 +34,13 @@ export function createDragSession(name) {
     overId: null,
     landing: null,
     departed: null,
-    closing: null,
   }));
   const areas = new Map();
   const lists = new Map();
   let surface = null;
   let handlers = {};
   let drag = null;
-  let closingTimer;
+  let departureTimer;
   let liftCount = 0;
   let releasedAt = -Infinity;
 
@@ -141,6 +140,23 @@ export function createDragSession(name) {
     scroller.track(direction ? `${id} ${direction}` : null, point);
   }
 
+  /** Call just before an item leaves a list, to have the rows below take `ms` to close over it. */
+  function closeOver(listId, itemId, ms) {
+    const list = lists.get(listId);
+    const index = list?.items.findIndex((item) => item.id === itemId) ?? -1;
+    const endDeparture = () => state.setState({ departed: null });
+    clearTimeout(departureTimer);
+    // A list that is still closing over one card holds rows that are out of date.
+    if (index < 0 || state.getState().departed?.listId === listId) return endDeparture();
+
+    const { height } = rowsOf(list).layoutAt(index);
+    state.setState({ departed: { listId, index, height, items: list.items } });
+    afterPaint(() => {
+      clearTimeout(departureTimer);
+      departureTimer = setTimeout(endDeparture, ms);
+    });
+  }
+
   /** Ends the drag, with the card's picture flying to `target` or, without one, back home. */
   function finish(target) {
     const { held } = state.getState();
@@ -152,10 +168,8 @@ export function createDragSession(name) {
     scroller.stop();
     drag = null;
     releasedAt = Date.now();
-    // The old list already looks as it will, so only the new one has to be drawn at once.
-    const departed = target && target.id !== held.listId ? held : null;
-    state.setState({ held: null, gap: null, overId: null, landing: { ...held, to }, departed });
-    if (departed) afterPaint(() => state.setState({ departed: null }));
+    state.setState({ held: null, gap: null, overId: null, landing: { ...held, to } });
+    if (target && target.id !== held.listId) closeOver(held.listId, held.item.id, 0);
   }
 
   const cancel = () => drag && finish(null);
@@ -188,6 +202,7 @@ export function createDragSession(name) {
     release,
     cancel,
     refresh,
+    closeOver,
     setSurface: (view) => void (surface = view),
     setHandlers: (newHandlers) => void (handlers = newHandlers),
 
@@ -209,17 +224,6 @@ export function createDragSession(name) {
     /** A browser sends a click after a drag or a hold, sometimes to another card. */
     swallowsPresses: () => drag !== null || Date.now() - releasedAt < STRAY_PRESS_MS,
     beginTouch: () => void (releasedAt = -Infinity),
-
-    /** Call just before removing an item, to have the rows below slide into its place. */
-    closeOver(listId, itemId, ms) {
-      const list = lists.get(listId);
-      const index = list?.items.findIndex((item) => item.id === itemId) ?? -1;
-      if (index < 0 || ms === 0) return;
-      const { height } = rowsOf(list).layoutAt(index);
-      state.setState({ closing: { listId, index, height, ms } });
-      clearTimeout(closingTimer);
-      closingTimer = setTimeout(() => state.setState({ closing: null }), ms);
-    },
 
     endLanding: () => state.setState({ landing: null }),
   };

@@ -16,7 +16,6 @@ import ListScroller from '../ui/ListScroller';
 import { View } from '../ui/primitives';
 
 import { useDragSession, useDragState } from '../../hooks/dragContext';
-import { useFrameLate } from '../../hooks/useFrameLate';
 import { rowShift } from '../../rules/slots';
 import { LISTS_NEED_LOCKING } from '../../services/dragInput';
 import { useLook } from '../../theme/look';
@@ -27,34 +26,31 @@ const GONE = 'gone';
 
 const ListContext = createContext(null);
 
-/** How far a row makes way, or the `closing` that it slides up in, or that its card is away. */
-function motionOf({ held, departed, gap, closing }, id, index) {
-  const card = held ?? departed;
-  if (!card) return closing?.listId === id && index >= closing.index ? closing : 0;
-  const cardIndex = card.listId === id ? card.index : -1;
-  if (index === cardIndex) return held ? HIDDEN : GONE;
-  return rowShift(index, cardIndex, gap?.listId === id ? gap.slot : -1) * card.frame.height;
+/** How far a row makes way; HIDDEN while its card is held, and GONE once that has left. */
+function motionOf({ held, gap, departed }, id, index) {
+  if (held) {
+    const heldIndex = held.listId === id ? held.index : -1;
+    if (index === heldIndex) return HIDDEN;
+    return rowShift(index, heldIndex, gap?.listId === id ? gap.slot : -1) * held.frame.height;
+  }
+  if (departed?.listId !== id) return 0;
+  return index === departed.index ? GONE : rowShift(index, departed.index, -1) * departed.height;
 }
 
-/** A row that makes way for the gap by moving, so that the list's data and layout stay put. */
+/** A row that makes way by moving, so that the list's data and layout stay put. */
 function Cell({ children, ...props }) {
   const { id, state, motionMs } = useContext(ListContext);
-  // One subscription, because every row of a changed list renders twice.
   const motion = useSyncExternalStore(state.subscribe, () =>
     motionOf(state.getState(), id, props.index)
   );
+  const { held, departed } = state.getState();
   return (
     <Glide
       {...props}
       hidden={motion === HIDDEN}
       offset={typeof motion === 'number' ? motion : 0}
-      glideMs={state.getState().held ? motionMs : 0}
-      arrival={typeof motion === 'object' ? motion : null}>
-      {motion === GONE ? (
-        <View style={{ height: state.getState().departed.frame.height }} />
-      ) : (
-        children
-      )}
+      glideMs={held || departed?.listId === id ? motionMs : 0}>
+      {motion === GONE ? <View style={{ height: departed.height }} /> : children}
     </Glide>
   );
 }
@@ -101,8 +97,7 @@ const renderScroller = (props) => <Scroller {...props} />;
 function DragList({ id, data: latest, ink, rowGap, canLift, rangeFor, listRef, ...props }) {
   const session = useDragSession();
   const { motionMs } = useLook();
-  const earlier = useFrameLate(latest);
-  const data = useDragState(({ departed }) => departed?.listId === id) ? earlier : latest;
+  const data = useDragState(({ departed }) => departed?.listId === id && departed.items) || latest;
   const view = useRef(null);
   const ownListRef = useRef(null);
   const flashList = listRef ?? ownListRef;

@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { memo, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import PlanCard from './PlanCard';
@@ -53,7 +53,7 @@ function Rows({ onOpen }) {
 }
 
 /** The plan by zone. A drag reorders a task within its zone's group. */
-export default function PlanList({ onOpen }) {
+function PlanList({ onOpen }) {
   return (
     <DragSurface name="plan" onDrop={drop} onHold={onOpen} renderHeld={renderHeld}>
       <Rows onOpen={onOpen} />
@@ -65,3 +65,5 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   heading: { flexDirection: 'row', paddingVertical: 8 },
 });
+
+export default memo(PlanList);

@@ -44,3 +44,27 @@ test('a touch that stops a flung list ticks nothing', async ({ app }) => {
   await pause(500);
   expect(await app.storedOrder('do')).toHaveLength(300);
 });
+
+test('cards ticked while the rows are still closing all leave', async ({ app, page }) => {
+  await app.open(rowsIn('do', 'A', 'B', 'C', 'D'));
+  const seen = await page.evaluate(async () => {
+    const shown = [];
+    for (const id of ['A', 'C', 'D']) {
+      document.querySelector(`[data-testid="card-${id}"] [data-testid="check"]`).click();
+      await new Promise(requestAnimationFrame);
+      const titles = [...document.querySelectorAll('[data-testid="title"]')];
+      shown.push(
+        titles
+          .map((title) => title.textContent)
+          .sort()
+          .join('')
+      );
+    }
+    return shown;
+  });
+  expect(seen).toEqual(['BCD', 'BD', 'B']);
+  await expect.poll(() => app.storedOrder('do')).toEqual(['B']);
+  await expect
+    .poll(async () => (await app.on('card-B', 0, 0)).y)
+    .toBeCloseTo((await app.on('list-do', 0, 0)).y);
+});
