@@ -58,6 +58,10 @@ export function rowShift(index, heldIndex, slot) {
   return (slot >= 0 && index - closesUp >= slot ? 1 : 0) - closesUp;
 }
 
+/** How far a list that is scrolled near its end falls back when it loses a row of `height`. */
+export const scrollLost = (rows, height, offset, viewport) =>
+  Math.max(0, offset - Math.max(0, contentHeight(rows) - height - viewport.height));
+
 /** Points per millisecond to scroll for a finger at `y`: negative near the top, 0 in between. */
 export function edgeSpeed(viewport, y) {
   const band = Math.min(EDGE_BAND, viewport.height / 4);

@@ -1,10 +1,18 @@
 import { createStore } from 'zustand';
 
 import { TOP } from '../rules/ordering';
-import { contains, contentHeight, edgeSpeed, gapTop, rowAt, slotAt } from '../rules/slots';
+import {
+  contains,
+  contentHeight,
+  edgeSpeed,
+  gapTop,
+  rowAt,
+  scrollLost,
+  slotAt,
+} from '../rules/slots';
 import { frameWithin } from '../services/frames';
 import { feelDrop, feelPickUp } from '../services/haptics';
-import { afterPaint } from '../utils/afterPaint';
+import { createDepartures } from './departures';
 import { createEdgeScroller } from './edgeScroller';
 
 const STILL_RADIUS = 8;
@@ -24,8 +32,7 @@ const rowsOf = (list) => ({
  *   gap      { listId, slot, top } where it would land
  *   overId   the area to outline
  *   landing  the same with `to`, while the picture of the card settles
- *   departed { listId, index, height, items } while a list that a card has left keeps its old
- *            rows, closed over that card, which spares that frame a new layout of the list
+ *   departed { listId, index, height, lost, items } while rows close over a card that has left
  */
 export function createDragSession(name) {
   const state = createStore(() => ({
@@ -35,12 +42,12 @@ export function createDragSession(name) {
     landing: null,
     departed: null,
   }));
+  const showDeparture = createDepartures(state);
   const areas = new Map();
   const lists = new Map();
   let surface = null;
   let handlers = {};
   let drag = null;
-  let departureTimer;
   let liftCount = 0;
   let releasedAt = -Infinity;
 
@@ -144,17 +151,10 @@ export function createDragSession(name) {
   function closeOver(listId, itemId, ms) {
     const list = lists.get(listId);
     const index = list?.items.findIndex((item) => item.id === itemId) ?? -1;
-    const endDeparture = () => state.setState({ departed: null });
-    clearTimeout(departureTimer);
-    // A list that is still closing over one card holds rows that are out of date.
-    if (index < 0 || state.getState().departed?.listId === listId) return endDeparture();
-
+    if (index < 0) return;
     const { height } = rowsOf(list).layoutAt(index);
-    state.setState({ departed: { listId, index, height, items: list.items } });
-    afterPaint(() => {
-      clearTimeout(departureTimer);
-      departureTimer = setTimeout(endDeparture, ms);
-    });
+    const lost = scrollLost(rowsOf(list), height, scrollOf(listId), list.flashList.getWindowSize());
+    showDeparture({ listId, index, height, lost, items: list.items }, ms);
   }
 
   /** Ends the drag, with the card's picture flying to `target` or, without one, back home. */

@@ -34,7 +34,8 @@ function motionOf({ held, gap, departed }, id, index) {
     return rowShift(index, heldIndex, gap?.listId === id ? gap.slot : -1) * held.frame.height;
   }
   if (departed?.listId !== id) return 0;
-  return index === departed.index ? GONE : rowShift(index, departed.index, -1) * departed.height;
+  if (index === departed.index) return GONE;
+  return rowShift(index, departed.index, -1) * departed.height + departed.lost;
 }
 
 /** A row that makes way by moving, so that the list's data and layout stay put. */

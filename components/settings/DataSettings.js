@@ -28,7 +28,6 @@ export default function DataSettings({ onSync }) {
         icon="upload"
         title={t('backup.export')}
         description={t(isExporting ? 'backup.exporting' : 'backup.exportHint')}
-        disabled={isExporting}
         onPress={backUp}
       />
       <LinkRow

@@ -68,3 +68,28 @@ test('cards ticked while the rows are still closing all leave', async ({ app, pa
     .poll(async () => (await app.on('card-B', 0, 0)).y)
     .toBeCloseTo((await app.on('list-do', 0, 0)).y);
 });
+
+test('at the end of a list, the rows above a ticked card come down to close over it', async ({
+  app,
+  page,
+}) => {
+  await app.open(numbered(12, 'do'));
+  await app.scroller('do').evaluate((list) => list.scrollTo(0, list.scrollHeight));
+  await app.card('Card 12').waitFor();
+  await pause(300);
+  const tops = await page.evaluate(async () => {
+    const topOf = () =>
+      Math.round(
+        document.querySelector('[data-testid="card-Card 12"]').getBoundingClientRect().top
+      );
+    const seen = [topOf()];
+    document.querySelector('[data-testid="card-Card 10"] [data-testid="check"]').click();
+    for (let frame = 0; frame < 30; frame++) {
+      await new Promise(requestAnimationFrame);
+      seen.push(topOf());
+    }
+    return seen;
+  });
+  expect(new Set(tops).size).toBe(1);
+  await expect(app.shown('count-do')).toHaveText('11');
+});
