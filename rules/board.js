@@ -11,7 +11,7 @@ const zoneListOf = (rows, zone) => openIn(rows, zone).sort(bySortIndex);
 export const boardOf = (rows) => mapZones((zone) => zoneListOf(rows, zone));
 
 /** Where `task` is, or belongs, in a zone's list. Searching spares reading thousands of rows. */
-function positionIn(list, task) {
+export function positionIn(list, task) {
   let [low, high] = [0, list.length];
   while (low < high) {
     const middle = (low + high) >>> 1;
@@ -28,17 +28,23 @@ export function zoneWithout(list, tasks) {
   return list.filter((_, at) => !positions.has(at));
 }
 
-function zoneWith(list, sortedTasks) {
-  if (sortedTasks.length === 0) return list;
+/** `list` with each `{ task, position }` put in. They come in the order of their positions. */
+export function withInserted(list, insertions) {
+  if (insertions.length === 0) return list;
   const merged = [];
   let next = 0;
-  for (const task of sortedTasks) {
-    const position = positionIn(list, task);
+  for (const { task, position } of insertions) {
     while (next < position) merged.push(list[next++]);
     merged.push(task);
   }
   return merged.concat(list.slice(next));
 }
+
+const zoneWith = (list, sortedTasks) =>
+  withInserted(
+    list,
+    sortedTasks.map((task) => ({ task, position: positionIn(list, task) }))
+  );
 
 /** The board once `rows` replace their namesakes in `tasks`. Untouched zones keep their arrays. */
 export function boardAfter({ tasks, board }, rows) {

@@ -1,3 +1,4 @@
+import { positionIn, withInserted, zoneWithout } from './board';
 import { arrange } from './edits';
 import { revise } from './stamps';
 import { isOpen } from './taskRow';
@@ -21,18 +22,26 @@ function fieldsToRestore(before, after, current) {
 }
 
 /** Puts each returning task before the card that followed it, whatever the indexes are now. */
-function withReturning(staying, oldList, returning) {
-  const stayingIds = new Set(staying.map((task) => task.id));
-  const runBefore = new Map();
+function withReturning({ tasks }, staying, oldList, returning) {
+  const insertions = [];
   let run = [];
+  function placeRunAt(position) {
+    for (const task of run) insertions.push({ task, position });
+    run = [];
+  }
+
   for (const task of oldList) {
+    if (insertions.length === returning.size) break;
     if (returning.has(task.id)) run.push(task);
-    else if (stayingIds.has(task.id) && run.length > 0) {
-      runBefore.set(task.id, run);
-      run = [];
+    else if (run.length > 0 && tasks.has(task.id)) {
+      const follower = tasks.get(task.id);
+      const position = positionIn(staying, follower);
+      if (staying[position] === follower) placeRunAt(position);
     }
   }
-  return staying.flatMap((task) => [...(runBefore.get(task.id) ?? []), task]).concat(run);
+  placeRunAt(staying.length);
+  insertions.sort((a, b) => a.position - b.position);
+  return withInserted(staying, insertions);
 }
 
 /**
@@ -54,12 +63,14 @@ export function takeBack(state, { oldBoard, changes }) {
     }
   }
 
-  const isReturning = (task) => ZONES.some((zone) => returning[zone].has(task.id));
+  const onBoard = ZONES.flatMap((zone) => [...returning[zone].keys()])
+    .map((id) => state.tasks.get(id))
+    .filter(isOpen);
   const placed = ZONES.filter((zone) => returning[zone].size > 0).flatMap((zone) => {
-    const list = state.board[zone].filter((task) => !isReturning(task));
-    return arrange(state, withReturning(list, oldBoard[zone], returning[zone]), returning[zone], {
-      keepFitting: true,
-    });
+    const leaving = onBoard.filter((task) => task.quadrant === zone);
+    const staying = zoneWithout(state.board[zone], leaving);
+    const list = withReturning(state, staying, oldBoard[zone], returning[zone]);
+    return arrange(state, list, returning[zone], { keepFitting: true });
   });
   return offBoard.concat(placed);
 }
