@@ -9,17 +9,23 @@ const HOLD_MS = 250;
 const MOUSE_TRAVEL = 6;
 
 /**
- * The surface's one gesture: a hold lifts a card, and a mouse lifts it by moving. `travel` is how
- * far the pointer has come, kept on the UI thread. Only touches within `grabAreas` count, so a
- * slow tap on a header or chip stays a tap. All of gesture-handler's API is used from here.
+ * The surface's one gesture: a hold lifts a card, and a mouse lifts it by moving. `carry(point)`
+ * takes the card along, and `travel` is how far it has come, kept on the UI thread. Only touches
+ * within `grabAreas` count, so a slow tap on a header or chip stays a tap. All of
+ * gesture-handler's API is used from here.
  */
 export function useDragGesture(session) {
   const origin = useSharedValue({ x: 0, y: 0 });
   const travel = useSharedValue({ x: 0, y: 0 });
   const grabAreas = useSharedValue([]);
 
-  const gesture = useMemo(() => {
+  return useMemo(() => {
     const { beginTouch, lift, move, release, cancel } = session;
+    const carry = ({ x, y }) => {
+      'worklet';
+      travel.set({ x: x - origin.get().x, y: y - origin.get().y });
+      scheduleOnRN(move, { x, y });
+    };
     const pan = (mouseOnly) =>
       Gesture.Pan()
         .onTouchesDown((event, manager) => {
@@ -39,11 +45,7 @@ export function useDragGesture(session) {
           travel.set({ x: 0, y: 0 });
           scheduleOnRN(lift, origin.get());
         })
-        .onUpdate(({ x, y }) => {
-          'worklet';
-          travel.set({ x: x - origin.get().x, y: y - origin.get().y });
-          scheduleOnRN(move, { x, y });
-        })
+        .onUpdate(carry)
         .onEnd((_, completed) => {
           'worklet';
           scheduleOnRN(completed ? release : cancel);
@@ -52,8 +54,7 @@ export function useDragGesture(session) {
         .maxPointers(1);
 
     const hold = pan(false).activateAfterLongPress(HOLD_MS).withTestId(`${session.name}-drag`);
-    return MAY_HAVE_MOUSE ? Gesture.Race(hold, pan(true).minDistance(MOUSE_TRAVEL)) : hold;
+    const gesture = MAY_HAVE_MOUSE ? Gesture.Race(hold, pan(true).minDistance(MOUSE_TRAVEL)) : hold;
+    return { gesture, carry, travel, grabAreas };
   }, [session, origin, travel, grabAreas]);
-
-  return { gesture, travel, grabAreas };
 }

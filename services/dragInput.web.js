@@ -7,7 +7,7 @@ export const MAY_HAVE_MOUSE = !matchMedia('(any-pointer: coarse) and (any-hover:
  * Keeps the browser from taking a touch on `view` for scrolling, a menu or a click during a drag.
  * The listener has to be there before the touch starts, or the browser ignores it.
  */
-export function assistDrag(view, session) {
+function claimTouches(view, session) {
   function prevent(event) {
     if (!session.swallowsPresses()) return;
     if (event.cancelable) event.preventDefault();
@@ -27,19 +27,34 @@ export function assistDrag(view, session) {
     listen(touched, 'addEventListener');
   };
 
-  // gesture-handler misses the move that takes the pointer out of the view or back into it.
-  const reportEnd = ({ clientX, clientY }) => {
-    const { left, top } = view.getBoundingClientRect();
-    session.move({ x: clientX - left, y: clientY - top });
-  };
-
   listen(view, 'addEventListener');
-  view.addEventListener('pointerup', reportEnd);
   view.addEventListener('touchstart', follow, { passive: true });
   return () => {
     listen(view, 'removeEventListener');
     listen(touched, 'removeEventListener');
     view.removeEventListener('touchstart', follow);
-    view.removeEventListener('pointerup', reportEnd);
   };
+}
+
+/**
+ * Carries a held card in gesture-handler's stead, which measures the view several times for each
+ * move, and misses the one that takes the pointer out of the view or back into it.
+ */
+function carryWithPointer(view, session, carry) {
+  function report(event) {
+    if (!event.isPrimary || !session.state.getState().held) return;
+    const { left, top } = view.getBoundingClientRect();
+    carry({ x: event.clientX - left, y: event.clientY - top });
+    // gesture-handler needs a move to capture a pointer that a recycled row has let go of.
+    const isCaptured = event.target.hasPointerCapture?.(event.pointerId);
+    if (event.type === 'pointermove' && isCaptured) event.stopPropagation();
+  }
+  const types = ['pointermove', 'pointerup'];
+  types.forEach((type) => addEventListener(type, report, true));
+  return () => types.forEach((type) => removeEventListener(type, report, true));
+}
+
+export function assistDrag(view, session, carry) {
+  const stops = [claimTouches(view, session), carryWithPointer(view, session, carry)];
+  return () => stops.forEach((stop) => stop());
 }

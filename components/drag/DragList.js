@@ -61,9 +61,8 @@ function GapOutline() {
   const top = useDragState(({ gap }) => (gap?.listId === id ? gap.top : null));
   const height = useDragState(({ held }) => held?.frame.height);
   if (top === null) return null;
-  return (
-    <View testID="gap" style={[styles.gap, { top, height: height - rowGap, borderColor: ink }]} />
-  );
+  const place = { height: height - rowGap, borderColor: ink, transform: [{ translateY: top }] };
+  return <View testID="gap" style={[styles.gap, place]} />;
 }
 
 /** Lets a list that the card did not come from scroll far enough to show a gap at its end. */
@@ -146,6 +145,7 @@ const styles = StyleSheet.create({
   list: { flex: 1 },
   gap: {
     position: 'absolute',
+    top: 0,
     start: 0,
     end: 0,
     borderWidth: 1.5,

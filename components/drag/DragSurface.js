@@ -36,7 +36,7 @@ function WhileHeld({ session }) {
  */
 export default function DragSurface({ name, onDrop, onHold, renderHeld, style, children }) {
   const [drag] = useState(() => createDragSession(name));
-  const { gesture, travel, grabAreas } = useDragGesture(drag);
+  const { gesture, carry, travel, grabAreas } = useDragGesture(drag);
   const session = useMemo(
     () => ({ ...drag, remeasure: () => grabAreas.set(drag.viewports()) }),
     [drag, grabAreas]
@@ -46,9 +46,9 @@ export default function DragSurface({ name, onDrop, onHold, renderHeld, style, c
   const attach = useCallback(
     (view) => {
       session.setSurface(view);
-      return view ? assistDrag(view, session) : undefined;
+      return view ? assistDrag(view, session, carry) : undefined;
     },
-    [session]
+    [session, carry]
   );
 
   return (
