@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useScreenTasks } from './useScreenTasks';
+import { useStableActions } from './useStableActions';
 import { useTicks } from './useTicks';
 
 import { suggestDrops, suggestPlan, suggestZone, taskTitled } from '../rules/assistant';
@@ -40,7 +41,7 @@ export function useAssistant() {
     if (!reply || reply.kind === 'quadrant' || reply.applied) return [];
     return reply.taskIds.map((id) => tasks.get(id)).filter((task) => task && isOpen(task));
   }, [reply, tasks]);
-  const chosenIds = listed.map((task) => task.id).filter((id) => ticked.has(id));
+  const isChosen = (task) => ticked.has(task.id);
 
   function answer(suggest, extra) {
     const suggestion = suggest(useTaskTable.getState().board, useClock.getState());
@@ -66,10 +67,12 @@ export function useAssistant() {
   }
 
   async function apply() {
+    const chosenIds = listed.filter(isChosen).map((task) => task.id);
     setReply({ ...reply, applied: chosenIds.length || 1 });
-    const saved = await APPLY[reply.kind](reply, chosenIds);
-    if (!saved) setReply(reply);
-    else if (reply.kind === 'quadrant') setText('');
+    if (reply.kind === 'quadrant') setText('');
+    if (await APPLY[reply.kind](reply, chosenIds)) return;
+    setReply(reply);
+    setText((typedSince) => typedSince || text);
   }
 
   return {
@@ -78,8 +81,8 @@ export function useAssistant() {
     reply,
     listed,
     ticked,
-    canApply: Boolean(reply?.quadrant) || chosenIds.length > 0,
-    actions: {
+    canApply: Boolean(reply?.quadrant) || listed.some(isChosen),
+    actions: useStableActions({
       type(typed) {
         setText(typed);
         setError(null);
@@ -90,6 +93,6 @@ export function useAssistant() {
       askPlan: () => answer(suggestPlan),
       askDrops: () => answer(suggestDrops),
       chooseZone: (quadrant) => setReply({ ...reply, quadrant }),
-    },
+    }),
   };
 }

@@ -1,12 +1,11 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import Question from '../components/assistant/Question';
 import Reply from '../components/assistant/Reply';
-import TaskLine from '../components/task/TaskLine';
-import Chip, { ChipRow } from '../components/ui/Chip';
-import Field from '../components/ui/Field';
-import List from '../components/ui/List';
+import TaskChecklist from '../components/task/TaskChecklist';
 import Page from '../components/ui/Page';
 import Text from '../components/ui/Text';
+import { View } from '../components/ui/primitives';
 
 import { useAssistant } from '../hooks/useAssistant';
 import { t } from '../utils/i18n';
@@ -16,21 +15,7 @@ export default function AssistantScreen() {
   const { text, error, reply, listed, ticked, canApply, actions } = useAssistant();
   const header = (
     <View style={styles.header}>
-      <Field
-        testID="assistant-input"
-        label={t('assistant.input')}
-        placeholder={t('assistant.placeholder')}
-        lines={[1, 4]}
-        value={text}
-        error={error}
-        onChangeText={actions.type}
-        onSubmit={actions.askWhere}
-      />
-      <ChipRow>
-        <Chip icon="grid" title={t('assistant.ask.quadrant')} onPress={actions.askWhere} />
-        <Chip icon="sun" title={t('assistant.ask.plan')} onPress={actions.askPlan} />
-        <Chip icon="trash-2" title={t('assistant.ask.drop')} onPress={actions.askDrops} />
-      </ChipRow>
+      <Question text={text} error={error} actions={actions} />
       {reply ? (
         <Reply
           reply={reply}
@@ -47,13 +32,7 @@ export default function AssistantScreen() {
   );
   return (
     <Page fixed>
-      <List
-        data={listed}
-        ListHeaderComponent={header}
-        renderItem={({ item }) => (
-          <TaskLine task={item} ticked={ticked.has(item.id)} onToggle={actions.toggle} />
-        )}
-      />
+      <TaskChecklist header={header} tasks={listed} ticked={ticked} onToggle={actions.toggle} />
     </Page>
   );
 }

@@ -1,9 +1,6 @@
-import { useCallback } from 'react';
-
-import TaskLine from '../components/task/TaskLine';
+import TaskChecklist from '../components/task/TaskChecklist';
 import Button from '../components/ui/Button';
 import EmptyState from '../components/ui/EmptyState';
-import List from '../components/ui/List';
 import Page from '../components/ui/Page';
 
 import { usePlanner } from '../hooks/usePlanner';
@@ -12,10 +9,6 @@ import { t } from '../utils/i18n';
 /** "Plan my day": tick the open tasks that make up today's plan. */
 export default function PlannerScreen({ navigation }) {
   const { tasks, ticked, toggle, isSaving, confirm } = usePlanner();
-  const renderLine = useCallback(
-    ({ item }) => <TaskLine task={item} ticked={ticked.has(item.id)} onToggle={toggle} />,
-    [ticked, toggle]
-  );
   if (tasks.length === 0) {
     return (
       <EmptyState icon="inbox" title={t('planner.empty')} hint={t('planner.emptyHint')}>
@@ -25,7 +18,7 @@ export default function PlannerScreen({ navigation }) {
   }
   return (
     <Page fixed>
-      <List data={tasks} renderItem={renderLine} />
+      <TaskChecklist tasks={tasks} ticked={ticked} onToggle={toggle} />
       <Button
         testID="confirm"
         title={isSaving ? t('planner.saving') : t('planner.confirm', { count: ticked.size })}

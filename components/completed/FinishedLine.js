@@ -10,14 +10,15 @@ import { finishedAt } from '../../rules/history';
 import { dateText } from '../../services/dateText';
 import { removeTasks, restoreTasks } from '../../store/taskActions';
 import { useLook } from '../../theme/look';
+import { edgeOf, fillOf } from '../../theme/paint';
 import { t, zoneName } from '../../utils/i18n';
 
 function FinishedLine({ task, onOpen }) {
   const { colors, zones } = useLook();
   const when = dateText(Date.parse(finishedAt(task)), 'dayWithYear');
   return (
-    <View testID={`finished-${task.id}`} style={[styles.line, { borderColor: colors.border }]}>
-      <View style={[styles.dot, { backgroundColor: zones[task.quadrant].ink }]} />
+    <View testID={`finished-${task.id}`} style={[styles.line, edgeOf(colors.border)]}>
+      <View style={[styles.dot, fillOf(zones[task.quadrant].ink)]} />
       <Press style={styles.text} onPress={() => onOpen(task)}>
         <Text testID="title">{task.title}</Text>
         <Text variant="caption" color="secondary">

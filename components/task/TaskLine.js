@@ -9,6 +9,7 @@ import { View } from '../ui/primitives';
 
 import { spokenCard, useCardDetails } from '../../hooks/useCardDetails';
 import { useLook } from '../../theme/look';
+import { edgeOf } from '../../theme/paint';
 import { DENSITY } from '../../theme/tokens';
 import { zoneName } from '../../utils/i18n';
 
@@ -24,10 +25,7 @@ function TaskLine({ task, ticked, onToggle }) {
     onPress: () => onToggle(task.id),
   };
   return (
-    <Press
-      testID={`line-${task.id}`}
-      style={[styles.line, { borderColor: colors.border }]}
-      {...control}>
+    <Press testID={`line-${task.id}`} style={[styles.line, edgeOf(colors.border)]} {...control}>
       <Ring square color={ink} checked={ticked} />
       <View style={styles.text}>
         <CardText task={task} details={details} density={DENSITY.roomy} />
