@@ -97,12 +97,15 @@
         outline: 2px solid light-dark(#366cd9, #60a5fa);
         outline-offset: -2px;
       }
+      /* One line in the cards' font, so that an announcement loads no font of its own. */
       #announcer {
         position: absolute;
         top: 0;
         width: 1px;
         height: 1px;
-        overflow: hidden;
+        font-size: 13px;
+        white-space: nowrap;
+        contain: strict;
         clip-path: inset(50%);
       }
     </style>
@@ -114,7 +117,7 @@
   <body>
     <noscript>This app needs JavaScript.</noscript>
     <div id="root"></div>
-    <div id="announcer" aria-live="polite"></div>
+    <div id="announcer" class="words" aria-live="polite"></div>
     <script>
       // The first date format loads the locale's data; that can happen while the app downloads.
       setTimeout(() => new Intl.DateTimeFormat(undefined, { month: 'short' }).format());
