@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffectEvent, useLayoutEffect } from 'react';
 
 import Button from './Button';
@@ -6,7 +6,8 @@ import Button from './Button';
 /** Puts a text button at the end of the screen's native header, for as long as it is rendered. */
 export default function HeaderButton({ title, color, disabled, testID, onPress }) {
   const navigation = useNavigation();
-  // Setting options renders the whole stack, so a new handler alone must not.
+  const { key } = useRoute();
+  // Setting options renders the whole stack, so neither a new handler nor leaving may.
   const press = useEffectEvent(onPress);
   useLayoutEffect(() => {
     const props = { title, color, disabled, testID, onPress: () => press() };
@@ -14,6 +15,12 @@ export default function HeaderButton({ title, color, disabled, testID, onPress }
       headerRight: () => <Button kind="text" {...props} />,
     });
   }, [navigation, title, color, disabled, testID]);
-  useLayoutEffect(() => () => navigation.setOptions({ headerRight: undefined }), [navigation]);
+  useLayoutEffect(
+    () => () => {
+      const screenStays = navigation.getState().routes.some((route) => route.key === key);
+      if (screenStays) navigation.setOptions({ headerRight: undefined });
+    },
+    [navigation, key]
+  );
   return null;
 }
