@@ -2,29 +2,28 @@ import { dayOf, lastMomentOn, momentOn } from './days';
 import { dueState } from './due';
 import { byIndex, indexesFor, insertAt } from './ordering';
 import { revise } from './stamps';
+import { isDone } from './taskRow';
 import { ZONES, mapZones } from './zones';
 
 /** Rollover changes no row: a plan from a past day simply stops counting. */
 export const isPlannedOn = (task, day) => !task.deleted && task.inToday && task.todayDate === day;
 
+function plannedOn(tasks, day) {
+  const planned = [];
+  tasks.forEach((task) => isPlannedOn(task, day) && planned.push(task));
+  return planned;
+}
+
 export function planProgress(tasks, day) {
-  const progress = { done: 0, total: 0 };
-  for (const task of tasks.values()) {
-    if (!isPlannedOn(task, day)) continue;
-    progress.total++;
-    if (task.status === 'done') progress.done++;
-  }
-  return progress;
+  const planned = plannedOn(tasks, day);
+  return { done: planned.filter(isDone).length, total: planned.length };
 }
 
 /** The fields that put a task at the end of today's plan, or take it out. */
 export function planFields({ tasks, now }, planned) {
   if (!planned) return { inToday: false, todayDate: null };
   const today = dayOf(now);
-  let last = 0;
-  for (const task of tasks.values()) {
-    if (isPlannedOn(task, today)) last = Math.max(last, task.planOrder);
-  }
+  const last = plannedOn(tasks, today).reduce((max, task) => Math.max(max, task.planOrder), 0);
   return { inToday: true, todayDate: today, planOrder: last + 1 };
 }
 
@@ -44,7 +43,7 @@ const byPlanOrder = byIndex('planOrder');
 
 /** A day's plan, finished tasks included, as each zone's tasks in order. */
 export function planOn(tasks, day) {
-  const planned = [...tasks.values()].filter((task) => isPlannedOn(task, day)).sort(byPlanOrder);
+  const planned = plannedOn(tasks, day).sort(byPlanOrder);
   return mapZones((zone) => planned.filter((task) => task.quadrant === zone));
 }
 
