@@ -69,7 +69,7 @@ export function useAssistant() {
   async function apply() {
     const chosenIds = listed.filter(isChosen).map((task) => task.id);
     setReply({ ...reply, applied: chosenIds.length || 1 });
-    if (reply.kind === 'quadrant') setText('');
+    if (reply.title === asOneLine(text)) setText('');
     if (await APPLY[reply.kind](reply, chosenIds)) return;
     setReply(reply);
     setText((typedSince) => typedSince || text);
