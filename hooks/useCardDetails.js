@@ -1,11 +1,11 @@
 import { dueDayOf, dueState, promotionFor } from '../rules/due';
 import { isPlannedOn } from '../rules/plan';
+import { hasUpcomingReminder } from '../rules/reminders';
+import { isDone } from '../rules/taskRow';
 import { dateText, dayText } from '../services/dateText';
 import { useClock } from '../store/clock';
 import { useReminderAccess } from '../store/reminderAccess';
 import { t } from '../utils/i18n';
-
-const NO_DETAILS = { details: [], promotion: null };
 
 function dueText(task, clock) {
   const day = dueDayOf(task);
@@ -21,12 +21,13 @@ function dueText(task, clock) {
 function dueDetail(task, clock) {
   const state = dueState(task, clock);
   if (!state) return null;
-  if (state === 'overdue') {
+  const isPressing = state !== 'later' && !isDone(task);
+  if (isPressing && state === 'overdue') {
     return { key: 'due', text: t('due.overdue'), label: t('due.overdue'), color: 'danger' };
   }
   const text = dueText(task, clock);
   const detail = { key: 'due', text, label: t('due.label', { when: text }) };
-  if (state === 'later') return detail;
+  if (!isPressing) return detail;
   return { ...detail, icon: 'clock', color: promotionFor(task, clock) ? 'soon' : 'text' };
 }
 
@@ -43,11 +44,10 @@ export function useCardDetails(task, { showsPlan = true } = {}) {
   const phase = useClock((time) => (isDated ? phaseOf(task, time) : null));
   const clock = phase && useClock.getState();
   const silenced = useReminderAccess((access) => Boolean(task.reminderAt) && access.isOff);
-  if (task.status === 'done') return NO_DETAILS;
 
   const details = [
     clock && dueDetail(task, clock),
-    task.reminderAt > clock?.instant && {
+    hasUpcomingReminder(task, clock?.instant) && {
       key: silenced ? 'bell-off' : 'bell',
       icon: silenced ? 'bell-off' : 'bell',
       label: t(silenced ? 'reminders.off' : 'card.reminder'),

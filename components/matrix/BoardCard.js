@@ -9,6 +9,7 @@ import { View } from '../ui/primitives';
 import { useBoardCard } from '../../hooks/useBoardCard';
 import { useCardDetails } from '../../hooks/useCardDetails';
 import { useLook } from '../../theme/look';
+import { fillOf } from '../../theme/paint';
 import { RADIUS, TARGET } from '../../theme/tokens';
 import { t, zoneName } from '../../utils/i18n';
 
@@ -32,7 +33,7 @@ function BoardCard({ task, density, onOpen, onMenu }) {
           label={t('card.promote', { title: task.title, zone: zoneName(promotion) })}
           style={styles.promote}
           onPress={promote(promotion)}>
-          <View style={[styles.badge, { backgroundColor: zones[promotion].tint }]}>
+          <View style={[styles.badge, fillOf(zones[promotion].tint)]}>
             <Icon name="arrow-left" size={14} color={zones[promotion].ink} />
           </View>
         </Press>

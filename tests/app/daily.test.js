@@ -25,6 +25,16 @@ test('check 7: Plan my day pre-ticks Do First and what is due today', async () =
   expect(app.getByTestId('progress')).toHaveTextContent('1/3');
 });
 
+test('a task ticked in Today keeps its date, and is no longer overdue or reminded of', async () => {
+  const fields = { ...plannedOn(TODAY), reminderAt: '2027-01-07T08:00:00.000Z' };
+  const app = await launchApp({ rows: [row('A', 'do', { ...fields, ...dueOn('2027-01-04') })] });
+  const spoken = () => app.card('A').getAllByRole('button')[0];
+  await app.tap('open-today');
+  expect(spoken()).toHaveAccessibleName(/^A, Overdue, .*eminder/);
+  await app.tap(app.card('A').getByTestId('check'));
+  expect(spoken()).toHaveAccessibleName('A, Due 4 Jan');
+});
+
 test('check 8: yesterday’s unfinished task leaves the plan and is offered again', async () => {
   const yesterday = plannedOn('2027-01-05');
   let app = await launchApp({
@@ -84,6 +94,20 @@ describe('the assistant', () => {
     expect(app.device.stored('Pay rent tomorrow').quadrant).toBe('do');
   });
 
+  test('gives the question and Apply back when the task cannot be saved', async () => {
+    const [app] = await ask([], 'Where does this task go?', 'Pay rent tomorrow');
+    app.device.disk.beforeWrite = () => {
+      throw new Error('Disk full');
+    };
+    await app.tap('apply');
+    expect(app.getByTestId('assistant-input')).toHaveDisplayValue('Pay rent tomorrow');
+
+    app.device.disk.beforeWrite = null;
+    await app.tap('apply');
+    expect(app.getByTestId('assistant-input')).toHaveDisplayValue('');
+    expect(app.device.storedRows()).toHaveLength(1);
+  });
+
   test('asks when it cannot tell, and moves the open task with that title', async () => {
     const [app] = await ask(
       rowsIn('do', 'Water plants'),
@@ -131,6 +155,7 @@ test('Completed hides archived tasks, restores, and clears only what it shows', 
   await app.tap('clear-all');
   expect(alertsShown()).toEqual(['Delete 1 completed task?']);
   await answerAlert('Delete');
+  expect(app.queryByTestId('clear-all')).toBeNull();
   await app.tap('show-archived');
   expect(titles()).toEqual(['Old']);
   expect(app.device.stored('B').status).toBe('open');
