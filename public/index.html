@@ -41,7 +41,7 @@
         align-content: flex-start;
         background: none;
       }
-      :where(.words) {
+      :where(.words, #announcer) {
         font-family: -apple-system, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif;
         text-align: start;
         white-space: pre-wrap;
@@ -117,7 +117,7 @@
   <body>
     <noscript>This app needs JavaScript.</noscript>
     <div id="root"></div>
-    <div id="announcer" class="words" aria-live="polite"></div>
+    <div id="announcer" aria-live="polite"></div>
     <script>
       // The first date format loads the locale's data; that can happen while the app downloads.
       setTimeout(() => new Intl.DateTimeFormat(undefined, { month: 'short' }).format());
