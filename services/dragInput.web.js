@@ -45,9 +45,10 @@ function carryWithPointer(view, session, carry) {
     if (!event.isPrimary || !session.state.getState().held) return;
     const { left, top } = view.getBoundingClientRect();
     carry({ x: event.clientX - left, y: event.clientY - top });
-    // gesture-handler needs a move to capture a pointer that a recycled row has let go of.
-    const isCaptured = event.target.hasPointerCapture?.(event.pointerId);
-    if (event.type === 'pointermove' && isCaptured) event.stopPropagation();
+    if (event.type !== 'pointermove') return;
+    event.stopPropagation();
+    // A recycled row lets go of the pointer, and a release outside the view would then be missed.
+    if (!event.target.hasPointerCapture?.(event.pointerId)) view.setPointerCapture(event.pointerId);
   }
   const types = ['pointermove', 'pointerup'];
   types.forEach((type) => addEventListener(type, report, true));

@@ -1,5 +1,5 @@
-import { pause } from '../support/finger';
-import { ZONES, numbered, row, rowsIn, seeded } from '../support/rows';
+import { pause, pointOn } from '../support/finger';
+import { ZONES, dueOn, numbered, row, rowsIn, seeded } from '../support/rows';
 import { expect, test } from './app';
 
 const ids = (rows) => rows.map((task) => task.id);
@@ -73,6 +73,8 @@ const INTERRUPTIONS = {
   'a release outside every zone': async ({ app }) => app.finger.moveTo(await app.on('open-add')),
   Escape: ({ page }) => page.keyboard.press('Escape'),
   rotation: ({ page }) => page.setViewportSize({ width: 844, height: 390 }).then(() => pause(300)),
+  'a second finger': async ({ app }) =>
+    app.finger.touch('touchStart', [await app.on('zone-schedule'), await app.on('zone-delegate')]),
   'a cancelled touch': ({ app }) => app.finger.cancel().then(() => app.finger.down({ x: 5, y: 5 })),
 };
 
@@ -108,6 +110,24 @@ test.describe('with a mouse', () => {
       await expect(app.shown('title-input')).toHaveValue('X');
     });
   }
+
+  test('a card whose row has scrolled far away is still let go of outside the board', async ({
+    app,
+    page,
+  }) => {
+    const rows = [row('Dated', 'do', dueOn('2027-02-01')), ...numbered(60, 'do')];
+    await app.open(rows);
+    const moveTo = ({ x, y }) => page.mouse.move(x, y, { steps: 5 });
+    // The date is gone from the page once another card takes over the row.
+    await moveTo(await pointOn(page.getByText('1 Feb'), 0.9));
+    await page.mouse.down();
+    await moveTo(await app.on('list-do', 0.5, 0.99));
+    await expect.poll(() => app.scrollTop('do')).toBeGreaterThan(800);
+    await moveTo(await app.on('open-settings'));
+    await page.mouse.up();
+    await expect(app.shown('held-card')).toHaveCount(0);
+    expect(await app.storedRows()).toEqual(rows);
+  });
 });
 
 /** The cards drawn directly above and below the gap, once the rows have stopped moving. */

@@ -11,10 +11,10 @@ export async function pointOn(locator, across = 0.5, down = 0.5) {
 /** Real touch events through the browser's input pipeline, which scrolls and cancels as a phone's does. */
 export async function fingerOn(page) {
   const input = await page.context().newCDPSession(page);
-  const touch = (type, point, timeMs) =>
+  const touch = (type, points, timeMs) =>
     input.send('Input.dispatchTouchEvent', {
       type,
-      touchPoints: point ? [point] : [],
+      touchPoints: [points ?? []].flat(),
       timestamp: timeMs && timeMs / 1000,
     });
   let at = null;
