@@ -1,5 +1,5 @@
 import { pause } from '../support/finger';
-import { seeded } from '../support/rows';
+import { numbered, seeded } from '../support/rows';
 import { showcase } from '../support/showcase';
 import { expect, test } from './app';
 
@@ -125,3 +125,21 @@ for (const seed of [11, 12]) {
     }
   });
 }
+
+test('a long-neglected Eliminate is cleared but for its last task', async ({ app, page }) => {
+  const rows = numbered(80, 'eliminate');
+  await app.open(rows, { now: '2027-03-01T07:30:00Z' });
+  await app.tap('open-assistant');
+  await app.shown('assistant-input').fill('Half a question');
+  await app.press('What can I drop?');
+  const list = page.locator('.scroller').filter({ visible: true });
+  await expect(async () => {
+    await list.evaluate((element) => element.scrollTo(0, element.scrollHeight));
+    await expect(app.shown('line-Card 80')).toBeInViewport({ ratio: 0.9, timeout: 500 });
+  }).toPass();
+  await app.tap('line-Card 80');
+  await list.evaluate((element) => element.scrollTo(0, 0));
+  await app.tap('apply');
+  await expect.poll(() => app.storedOrder('eliminate')).toEqual(['Card 80']);
+  await expect(app.shown('assistant-input')).toHaveValue('Half a question');
+});
