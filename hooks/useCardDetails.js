@@ -33,7 +33,7 @@ function dueDetail(task, clock) {
 
 /** All that the time decides about a card, so that a minute which changes none of it is free. */
 const phaseOf = (task, clock) =>
-  `${clock.returns} ${clock.today} ${dueState(task, clock)} ${task.reminderAt > clock.instant}`;
+  `${clock.returns} ${clock.today} ${dueState(task, clock)} ${hasUpcomingReminder(task, clock.instant)}`;
 
 /**
  * What a card shows under its title, as `{ key, icon?, text?, label, color? }`, and the zone to
